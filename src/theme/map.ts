@@ -1,0 +1,3 @@
+export const map = {
+  land: '#EDF0F2',
+} as const;
