@@ -1,0 +1,41 @@
+import type { onRequestAsyncHookHandler } from 'fastify';
+import type { Dependencies } from '../dependencies';
+import { Refusal } from '../http/refusal';
+import { findCaller, type Caller } from './sessions';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Who may call the route. Administrators, unless it says otherwise. */
+    access?: 'public' | 'member' | 'admin' | 'owner';
+  }
+  interface FastifyRequest {
+    caller: Caller;
+  }
+}
+
+export function guardAccess({ db }: Dependencies): onRequestAsyncHookHandler {
+  return async request => {
+    const { access = 'admin' } = request.routeOptions.config;
+    if (access === 'public' || request.is404) {
+      return;
+    }
+    const token = request.headers.authorization?.replace(/^Bearer /i, '');
+    const caller = token && (await findCaller(db, token));
+    if (!caller) {
+      throw new Refusal(401, { code: 'signed_out', message: 'Sign in again.' });
+    }
+    if (access === 'admin' && caller.role !== 'admin') {
+      throw new Refusal(403, {
+        code: 'forbidden',
+        message: 'Only an administrator can do this.',
+      });
+    }
+    if (access === 'owner' && !caller.isOwner) {
+      throw new Refusal(403, {
+        code: 'forbidden',
+        message: 'Only the account owner can do this.',
+      });
+    }
+    request.caller = caller;
+  };
+}

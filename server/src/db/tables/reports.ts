@@ -1,0 +1,3 @@
+export interface ReportTables {
+  changeCounters: { orgId: string; changeNo: number };
+}
