@@ -1,4 +1,4 @@
-import type { Organization, Purchase } from '@doorpost/domain';
+import type { Purchase } from '@doorpost/domain';
 
 export interface Plan {
   title: string;
@@ -7,28 +7,28 @@ export interface Plan {
   period: { count: number; unit: 'day' | 'week' | 'month' | 'year' };
 }
 
+/** What our server made of a purchase. `notReported` means no answer, so it is worth another try. */
+export type Verdict =
+  { status: 'active' | 'notReported' } | { status: 'refused'; message: string };
+
 /** The organization that a purchase is for, and the way to tell our server of it. */
 export interface Buyer {
   organizationId: string;
-  reportPurchase(purchase: Purchase): Promise<Organization>;
+  /** Never rejects. */
+  reportPurchase(purchase: Purchase): Promise<Verdict>;
 }
 
+/** `inactive` means that the store account has no subscription to report. */
 export type BillingOutcome =
-  | {
-      status:
-        | 'active'
-        | 'inactive'
-        | 'cancelled'
-        | 'pending'
-        | 'storeUnreachable'
-        | 'notReported';
-    }
-  | { status: 'refused'; message: string };
+  | Verdict
+  | { status: 'inactive' | 'cancelled' | 'pending' | 'storeUnreachable' };
 
+/** The calls that give an outcome never reject. */
 export interface BillingService {
   /** Rejects when the store is unreachable. */
   getPlan(): Promise<Plan>;
   purchase(buyer: Buyer): Promise<BillingOutcome>;
+  /** May ask the user to sign in to the store. */
   restore(buyer: Buyer): Promise<BillingOutcome>;
   /** Reports what the store account already owns, without prompting the user. */
   getEntitlement(buyer: Buyer): Promise<BillingOutcome>;
