@@ -28,12 +28,12 @@ function nextCheck({ paidUntil, checkedAt }: Answer, now: Date): number {
   return freshUntil > now.getTime() ? freshUntil : now.getTime() + RETRY_DELAY;
 }
 
-/** Works out the organization's entitlement from its subscriptions. Nothing else sets it. */
+/** Works out from its subscriptions whether the organization is entitled. Nothing else sets that. */
 export function settleEntitlement(
   db: Database,
   orgId: string,
   now: Date,
-): Promise<void> {
+): Promise<boolean> {
   return db.transaction().execute(async trx => {
     // This kind of lock lets the organization's reports be stored meanwhile.
     await trx
@@ -64,5 +64,6 @@ export function settleEntitlement(
       })
       .where('id', '=', orgId)
       .execute();
+    return granting !== undefined;
   });
 }
