@@ -1,11 +1,12 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
 import Fastify, {
   type FastifyInstance,
   type FastifyServerOptions,
 } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import { cleanUpHourly } from './auth/cleanUp';
 import { guardAccess } from './auth/guard';
 import { authRoutes } from './auth/routes';
 import { guardSubscription } from './billing/paywall';
@@ -13,7 +14,12 @@ import { billingRoutes } from './billing/routes';
 import type { Dependencies } from './dependencies';
 import { facilityRoutes } from './facilities/routes';
 import { geoRoutes } from './geo/routes';
-import { handleError } from './http/errorHandler';
+import { handleError, handleUnknownRoute } from './http/errorHandler';
+import { healthRoutes } from './http/health';
+import { withoutErrorDetails } from './http/logging';
+import { rateLimitOptions } from './http/rateLimit';
+import { validatorCompiler } from './http/validation';
+import { planRoutes } from './plans/routes';
 import { reportRoutes } from './reports/routes';
 import { setupRoutes } from './setup/routes';
 import { syncRoutes } from './sync/routes';
@@ -22,9 +28,11 @@ import { userRoutes } from './users/routes';
 export type AppOptions = Pick<FastifyServerOptions, 'logger' | 'trustProxy'>;
 
 const FEATURES = [
+  healthRoutes,
   authRoutes,
   syncRoutes,
   reportRoutes,
+  planRoutes,
   facilityRoutes,
   setupRoutes,
   userRoutes,
@@ -34,16 +42,31 @@ const FEATURES = [
 
 export async function buildApp(
   dependencies: Dependencies,
-  options: AppOptions = {},
+  { logger, trustProxy }: AppOptions = {},
 ): Promise<FastifyInstance> {
-  const app = Fastify(options);
+  const app = Fastify({
+    logger: withoutErrorDetails(logger),
+    trustProxy,
+    frameworkErrors: handleError,
+    return503OnClosing: false,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+
+  await app.register(helmet);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  await app.register(rateLimit, rateLimitOptions(dependencies));
+
   app.addHook('onRequest', guardAccess(dependencies));
   app.addHook('onRequest', guardSubscription(dependencies));
   for (const routes of FEATURES) {
     await app.register(routes, dependencies);
   }
+  cleanUpHourly(app, dependencies);
   return app;
 }

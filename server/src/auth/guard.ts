@@ -1,4 +1,4 @@
-import type { onRequestAsyncHookHandler } from 'fastify';
+import type { FastifyRequest, onRequestAsyncHookHandler } from 'fastify';
 import type { Dependencies } from '../dependencies';
 import { Refusal } from '../http/refusal';
 import { findCaller, type Caller } from './sessions';
@@ -13,14 +13,20 @@ declare module 'fastify' {
   }
 }
 
-export function guardAccess({ db }: Dependencies): onRequestAsyncHookHandler {
+export function bearerToken(request: FastifyRequest): string {
+  return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ?? '';
+}
+
+export function guardAccess(
+  dependencies: Dependencies,
+): onRequestAsyncHookHandler {
   return async request => {
     const { access = 'admin' } = request.routeOptions.config;
     if (access === 'public' || request.is404) {
       return;
     }
-    const token = request.headers.authorization?.replace(/^Bearer /i, '');
-    const caller = token && (await findCaller(db, token));
+    const token = bearerToken(request);
+    const caller = token && (await findCaller(dependencies, token));
     if (!caller) {
       throw new Refusal(401, { code: 'signed_out', message: 'Sign in again.' });
     }

@@ -20,6 +20,8 @@ export function connect(databaseUrl: string): Connection {
     connectionString: databaseUrl,
     max: 20,
     connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   });
   // A dropped connection fails its query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {});

@@ -1,12 +1,13 @@
-import type { RefusalBody } from '@doorpost/domain';
+import { MINUTE, type RefusalBody } from '@doorpost/domain';
 
 /** Thrown to turn a request down with a message that a user can act on. */
 export class Refusal extends Error {
   constructor(
     readonly status: number,
     readonly body: RefusalBody,
+    options?: ErrorOptions,
   ) {
-    super(body.message);
+    super(body.message, options);
   }
 }
 
@@ -16,4 +17,9 @@ export function notFound(what: string): Refusal {
     code: 'not_found',
     message: `This ${what} does not exist, or has been deleted.`,
   });
+}
+
+export function tryAgainIn(milliseconds: number): string {
+  const minutes = Math.ceil(milliseconds / MINUTE);
+  return `Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`;
 }

@@ -1,3 +1,138 @@
-import type { Routes } from '../http/routes';
+import {
+  customerInputSchema,
+  customerSchema,
+  idParamsSchema,
+  reorderSchema,
+  taskDefinitionSchema,
+  taskGroupInputSchema,
+  taskGroupSchema,
+  taskInputSchema,
+} from '@doorpost/domain';
+import type { z } from 'zod';
+import type { Dependencies } from '../dependencies';
+import { NO_CONTENT, type Routes } from '../http/routes';
+import { addCustomer, changeCustomer, deleteCustomer } from './customers';
+import { reorder, type SortedTable } from './sortOrder';
+import { runEdit, softDelete, type Edit } from './syncedRows';
+import { addTaskGroup, changeTaskGroup, deleteTaskGroup } from './taskGroups';
+import { addTask, changeTask } from './tasks';
 
-export const setupRoutes: Routes = async () => {};
+/** One of Setup's lists. Each has the same four routes. */
+interface SetupList<Input, Row> {
+  path: string;
+  table: SortedTable;
+  noun: string;
+  inputSchema: z.ZodType<Input> & z.ZodObject;
+  rowSchema: z.ZodType<Row>;
+  add(edit: Edit, input: Input): Promise<Row>;
+  change(edit: Edit, id: string, input: Partial<Input>): Promise<Row>;
+  remove(edit: Edit, id: string, deletedAt: Date): Promise<void>;
+}
+
+export const setupRoutes: Routes = async (app, dependencies) => {
+  addListRoutes(app, dependencies, {
+    path: '/customers',
+    table: 'customers',
+    noun: 'customer',
+    inputSchema: customerInputSchema,
+    rowSchema: customerSchema,
+    add: addCustomer,
+    change: changeCustomer,
+    remove: deleteCustomer,
+  });
+  addListRoutes(app, dependencies, {
+    path: '/task-groups',
+    table: 'taskGroups',
+    noun: 'task group',
+    inputSchema: taskGroupInputSchema,
+    rowSchema: taskGroupSchema,
+    add: addTaskGroup,
+    change: changeTaskGroup,
+    remove: deleteTaskGroup,
+  });
+  addListRoutes(app, dependencies, {
+    path: '/tasks',
+    table: 'tasks',
+    noun: 'task',
+    inputSchema: taskInputSchema,
+    rowSchema: taskDefinitionSchema,
+    add: addTask,
+    change: changeTask,
+    remove: (edit, id, deletedAt) => softDelete(edit, 'tasks', id, deletedAt),
+  });
+};
+
+function addListRoutes<Input, Row>(
+  app: Parameters<Routes>[0],
+  { db, now }: Dependencies,
+  list: SetupList<Input, Row>,
+): void {
+  const rowSchema: z.ZodType = list.rowSchema;
+
+  app.post(
+    list.path,
+    {
+      schema: {
+        summary: `Add a ${list.noun}`,
+        body: list.inputSchema,
+        response: { 201: rowSchema },
+      },
+    },
+    async ({ caller, body }, reply) => {
+      const row = await runEdit(db, caller.orgId, edit =>
+        list.add(edit, body as Input),
+      );
+      return reply.status(201).send(row);
+    },
+  );
+
+  app.patch(
+    `${list.path}/:id`,
+    {
+      schema: {
+        summary: `Edit a ${list.noun}`,
+        params: idParamsSchema,
+        body: list.inputSchema.partial(),
+        response: { 200: rowSchema },
+      },
+    },
+    ({ caller, params, body }) =>
+      runEdit(db, caller.orgId, edit =>
+        list.change(edit, params.id, body as Partial<Input>),
+      ),
+  );
+
+  app.delete(
+    `${list.path}/:id`,
+    {
+      schema: {
+        summary: `Delete a ${list.noun}`,
+        params: idParamsSchema,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ caller, params }, reply) => {
+      await runEdit(db, caller.orgId, edit =>
+        list.remove(edit, params.id, now()),
+      );
+      return reply.status(204).send();
+    },
+  );
+
+  app.put(
+    `${list.path}/order`,
+    {
+      schema: {
+        summary: `Reorder ${list.noun}s`,
+        body: reorderSchema,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ caller, body }, reply) => {
+      await runEdit(db, caller.orgId, edit =>
+        reorder(edit, list.table, body.ids),
+      );
+      return reply.status(204).send();
+    },
+  );
+}

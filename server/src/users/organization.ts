@@ -1,5 +1,7 @@
-import type { Organization } from '@doorpost/domain';
+import type { Organization, SignUp, User } from '@doorpost/domain';
 import type { Database } from '../db/connect';
+import { Refusal } from '../http/refusal';
+import { addUser } from './users';
 
 export async function readOrganization(
   db: Database,
@@ -22,4 +24,44 @@ export async function readOrganization(
     ...row,
     entitlementCheckedAt: row.entitlementCheckedAt?.toISOString() ?? null,
   };
+}
+
+/** Returns the owner. */
+export async function createOrganization(
+  trx: Database,
+  { organizationName, email, displayName }: SignUp,
+): Promise<User> {
+  const { id: orgId } = await trx
+    .insertInto('organizations')
+    .values({ name: organizationName })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return addUser(trx, {
+    orgId,
+    email,
+    displayName,
+    role: 'admin',
+    isOwner: true,
+  });
+}
+
+// Keyboards differ in the capitals and apostrophes that they put in.
+const asTyped = new Intl.Collator('en', {
+  sensitivity: 'accent',
+  ignorePunctuation: true,
+});
+
+export async function deleteOrganization(
+  db: Database,
+  orgId: string,
+  typedName: string | undefined,
+): Promise<void> {
+  const { name } = await readOrganization(db, orgId);
+  if (!typedName || asTyped.compare(typedName, name) !== 0) {
+    throw new Refusal(400, {
+      code: 'invalid_input',
+      message: `Type the organization’s name, ${name}, to delete it.`,
+    });
+  }
+  await db.deleteFrom('organizations').where('id', '=', orgId).execute();
 }

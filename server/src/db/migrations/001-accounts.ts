@@ -28,4 +28,19 @@ export const accounts = `
     last_used_at timestamptz not null
   );
   create index on sessions (user_id);
+
+  -- Anyone can ask for a code for any address, so the address too is kept only as a keyed hash.
+  create table sign_in_codes (
+    address_hash text primary key,
+    code_hash text,
+    expires_at timestamptz not null,
+    wrong_tries integer not null default 0,
+    locked_until timestamptz
+  );
+
+  create table request_counts (
+    key text primary key,
+    count integer not null,
+    resets_at timestamptz not null
+  );
 `;

@@ -11,6 +11,7 @@ export const setup = `
     primary key (org_id, id)
   );
   create index on customers (org_id, change_no);
+  create index on customers (org_id, name, id);
 
   create table task_groups (
     org_id uuid not null references organizations on delete cascade,
@@ -35,6 +36,7 @@ export const setup = `
     foreign key (org_id, group_id) references task_groups
   );
   create index on tasks (org_id, change_no);
+  create index on tasks (org_id, group_id);
 
   create table facilities (
     org_id uuid not null references organizations on delete cascade,
@@ -55,6 +57,8 @@ export const setup = `
   );
   create unique index facilities_live_tag on facilities (org_id, nfc_uid) where deleted_at is null;
   create index on facilities (org_id, change_no);
+  create index on facilities (org_id, customer_id);
+  create index on facilities (org_id, created_by);
 
   -- Every tag that a facility has ever had: a phone may be offline during a re-bind.
   create table facility_tags (

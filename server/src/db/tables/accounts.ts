@@ -7,6 +7,7 @@ export interface AccountTables {
     name: string;
     entitlementActive: Generated<boolean>;
     entitlementCheckedAt: Date | null;
+    entitlementRecheckAt: Date | null;
     everPaid: Generated<boolean>;
   };
   users: {
@@ -23,4 +24,12 @@ export interface AccountTables {
     userId: string;
     lastUsedAt: Date;
   };
+  signInCodes: {
+    addressHash: string;
+    codeHash: string | null;
+    expiresAt: Date;
+    wrongTries: Generated<number>;
+    lockedUntil: Date | null;
+  };
+  requestCounts: { key: string; count: number; resetsAt: Date };
 }
