@@ -1,0 +1,45 @@
+// Published only as ES modules, JSX or Flow, so Babel has to read them too.
+const UNCOMPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@dr.pogodin',
+  'immer',
+  'lucide-react-native',
+  'nanoid',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const ON_BOTH_PLATFORMS = [
+  '<rootDir>/src/services/device/**/*.test.{ts,tsx}',
+  '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
+];
+
+const ONCE = [
+  '<rootDir>/src/**/*.test.{ts,tsx}',
+  '<rootDir>/dev/{standIns,phone}/**/*.test.{ts,tsx}',
+  '<rootDir>/test/queue/**/*.test.{ts,tsx}',
+];
+
+const project = (platform, testMatch) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  testMatch,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+  ],
+});
+
+// The app's own tests. What runs in Node is in vitest.config.mts.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    project('ios', [...ON_BOTH_PLATFORMS, ...ONCE]),
+    project('android', ON_BOTH_PLATFORMS),
+  ],
+};
