@@ -1,6 +1,12 @@
-import { coordinatesSchema, foundAddressSchema } from '@doorpost/domain';
+import {
+  coordinatesSchema,
+  foundAddressSchema,
+  streetTileSchema,
+  tileAddressSchema,
+} from '@doorpost/domain';
 import type { Routes } from '../http/routes';
 import { findAddress } from './findAddress';
+import { cutTile } from './tiles/cutTile';
 
 export const geoRoutes: Routes = async (app, { db }) => {
   app.post(
@@ -14,5 +20,18 @@ export const geoRoutes: Routes = async (app, { db }) => {
       },
     },
     request => findAddress(db, request.body),
+  );
+
+  app.get(
+    '/map/tiles/:x/:y',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: 'Get a street tile of the Web Mercator grid at zoom 16',
+        params: tileAddressSchema,
+        response: { 200: streetTileSchema },
+      },
+    },
+    request => cutTile(db, request.params),
   );
 };
