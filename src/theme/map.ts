@@ -1,3 +1,18 @@
 export const map = {
   land: '#EDF0F2',
+  green: '#D7EAD3',
+  water: '#C5DFF3',
+  shore: '#A6C8E4',
+  border: '#AEB8C5',
+  building: '#D9DEE6',
+  buildingEdge: '#BFC7D2',
+  road: '#FFFFFF',
+  roadEdge: '#D3D9E1',
+  railway: '#AEB8C5',
+  label: '#475467',
+  faintLabel: '#5B6675',
+  labelHalo: 'rgba(255,255,255,0.75)',
+  accuracy: 'rgba(7,94,155,0.14)',
+  accuracyEdge: 'rgba(7,94,155,0.35)',
+  pinShadow: 'rgba(23,32,42,0.22)',
 } as const;
