@@ -102,12 +102,13 @@ async function fetchLatest(
       ?.flatMap(group => group.lastTransactions ?? [])
       .find(item => item.originalTransactionId === originalId);
   } catch (error) {
-    if (
-      error instanceof APIException &&
-      error.apiError === APIError.TRANSACTION_ID_NOT_FOUND
-    ) {
+    if (!(error instanceof APIException)) {
+      throw error;
+    }
+    if (error.apiError === APIError.TRANSACTION_ID_NOT_FOUND) {
       return undefined;
     }
-    throw error;
+    // The library's error has no message for the log.
+    throw new Error(`The App Store answered ${error.httpStatusCode}.`);
   }
 }

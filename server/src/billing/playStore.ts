@@ -14,25 +14,38 @@ const NO_SUCH_PURCHASE = [400, 404, 410];
 
 const REQUEST_OPTIONS = { retry: false, timeout: STORE_TIMEOUT };
 
+/** A network error quotes the address, which holds the purchase token. That must not be logged. */
+const rethrowWithout =
+  (token: string) =>
+  (error: Error): never => {
+    const reason = error.message.replaceAll(token, '[token]');
+    throw new Error(`Google Play: ${reason}`);
+  };
+
 export function createPlayStoreVerifier(
   { purchases }: androidpublisher_v3.Androidpublisher,
   { packageName, productId }: { packageName: string; productId: string },
 ): StoreVerifier {
   async function acknowledge(token: string): Promise<void> {
-    await purchases.subscriptions.acknowledge(
-      { packageName, subscriptionId: productId, token },
-      REQUEST_OPTIONS,
-    );
+    await purchases.subscriptions
+      .acknowledge(
+        { packageName, subscriptionId: productId, token },
+        REQUEST_OPTIONS,
+      )
+      .catch(rethrowWithout(token));
   }
 
   async function lookUp(token: string): Promise<StoreSubscription | null> {
-    const { status, data } = await purchases.subscriptionsv2.get(
-      { packageName, token },
-      {
-        ...REQUEST_OPTIONS,
-        validateStatus: code => code === 200 || NO_SUCH_PURCHASE.includes(code),
-      },
-    );
+    const { status, data } = await purchases.subscriptionsv2
+      .get(
+        { packageName, token },
+        {
+          ...REQUEST_OPTIONS,
+          validateStatus: code =>
+            code === 200 || NO_SUCH_PURCHASE.includes(code),
+        },
+      )
+      .catch(rethrowWithout(token));
     if (NO_SUCH_PURCHASE.includes(status)) {
       return null;
     }

@@ -20,6 +20,7 @@ export const billingRoutes: Routes = async (app, { db, stores, now }) => {
       schema: {
         summary:
           'Verify a purchase with its store and activate the organization',
+        tags: ['Billing'],
         body: purchaseSchema,
         response: { 200: organizationSchema },
       },

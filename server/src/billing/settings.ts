@@ -1,4 +1,4 @@
-import { createPrivateKey } from 'node:crypto';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import {
   AppStoreServerAPIClient,
@@ -7,6 +7,7 @@ import {
 } from '@apple/app-store-server-library';
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { z } from 'zod';
+import { SettingsError } from '../settings';
 import { createAppStoreVerifier } from './appStore';
 import { createPlayStoreVerifier } from './playStore';
 import type { StoreVerifier, StoreVerifiers } from './storeVerifier';
@@ -38,7 +39,9 @@ const appleSchema = z.object({
       .toString(),
   ),
   APPLE_ROOT_CERTIFICATE_FILES: fromFile('readable certificates', paths =>
-    paths.split(',').map(path => readFileSync(path.trim())),
+    paths
+      .split(',')
+      .map(path => new X509Certificate(readFileSync(path.trim())).raw),
   ),
 });
 
@@ -68,7 +71,7 @@ function readStoreSettings<Schema extends z.ZodObject>(
     const problems = result.error.issues.map(
       ({ path, message }) => `${path.join()} ${message}.`,
     );
-    throw new Error(problems.join('\n'));
+    throw new SettingsError(problems.join('\n'));
   }
   return result.data;
 }
