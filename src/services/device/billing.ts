@@ -4,64 +4,32 @@ import {
   ErrorCode,
   finishTransaction,
   getAvailablePurchases,
-  initConnection,
-  purchaseErrorListener,
-  purchaseUpdatedListener,
-  requestPurchase,
   restorePurchases,
-  type EventSubscription,
   type Purchase,
 } from 'react-native-iap';
 import { z } from 'zod';
 import type { BillingOutcome, BillingService, Buyer } from '../billing';
+import { createStoreConnection } from './billingConnection';
 import { fetchOffer } from './billingOffer';
 
 const PLAY_SUBSCRIPTIONS =
   'https://play.google.com/store/account/subscriptions';
 
 const storeErrorSchema = z.object({ code: z.enum(ErrorCode) });
-const codeOf = (error: unknown): ErrorCode | undefined =>
-  storeErrorSchema.safeParse(error).data?.code;
 
-/** Connects to the store, runs `task` and turns whatever goes wrong into an outcome. */
-async function withStore(
-  task: () => Promise<BillingOutcome>,
-): Promise<BillingOutcome> {
-  try {
-    await initConnection();
-    return await task();
-  } catch (error) {
-    switch (codeOf(error)) {
-      case ErrorCode.UserCancelled:
-        return { status: 'cancelled' };
-      case ErrorCode.DeferredPayment:
-      case ErrorCode.Pending:
-        return { status: 'pending' };
-      default:
-        return { status: 'storeUnreachable' };
-    }
+function outcomeOf(error: unknown): BillingOutcome {
+  switch (storeErrorSchema.safeParse(error).data?.code) {
+    case ErrorCode.UserCancelled:
+      return { status: 'cancelled' };
+    case ErrorCode.DeferredPayment:
+    case ErrorCode.Pending:
+      return { status: 'pending' };
+    // The phone's list of purchases was out of date. The next try finds this one in it.
+    case ErrorCode.AlreadyOwned:
+      return { status: 'notReported' };
+    default:
+      return { status: 'storeUnreachable' };
   }
-}
-
-/** Shows the store's payment sheet. Its result comes as an event, not from `requestPurchase`. */
-async function pay(sku: string, organizationId: string): Promise<Purchase> {
-  const { offerToken } = await fetchOffer(sku);
-  const request = {
-    apple: { sku, appAccountToken: organizationId },
-    google: {
-      skus: [sku],
-      obfuscatedAccountId: organizationId,
-      subscriptionOffers: offerToken ? [{ sku, offerToken }] : [],
-    },
-  };
-  let listeners: EventSubscription[] = [];
-  return new Promise<Purchase>((resolve, reject) => {
-    listeners = [
-      purchaseUpdatedListener(resolve),
-      purchaseErrorListener(reject),
-    ];
-    requestPurchase({ type: 'subs', request }).catch(reject);
-  }).finally(() => listeners.forEach(listener => listener.remove()));
 }
 
 /** Finishes a purchase only once our server has accepted it. */
@@ -83,6 +51,11 @@ async function report(
 }
 
 export function createDeviceBilling(productId: string): BillingService {
+  const connection = createStoreConnection(productId);
+
+  const withStore = (task: () => Promise<BillingOutcome>) =>
+    connection.open().then(task).catch(outcomeOf);
+
   async function reportOwned(buyer: Buyer): Promise<BillingOutcome> {
     const purchases = await getAvailablePurchases();
     const owned = purchases.find(each => each.productId === productId);
@@ -91,7 +64,7 @@ export function createDeviceBilling(productId: string): BillingService {
 
   return {
     async getPlan() {
-      await initConnection();
+      await connection.open();
       return (await fetchOffer(productId)).plan;
     },
 
@@ -100,7 +73,7 @@ export function createDeviceBilling(productId: string): BillingService {
         // A store sells nothing to someone who has paid already, and iOS may then send no event.
         const owned = await reportOwned(buyer);
         return owned.status === 'inactive'
-          ? report(await pay(productId, buyer.organizationId), buyer)
+          ? report(await connection.pay(buyer.organizationId), buyer)
           : owned;
       }),
 
@@ -114,7 +87,7 @@ export function createDeviceBilling(productId: string): BillingService {
 
     async openSubscriptionSettings() {
       if (Platform.OS === 'ios') {
-        await initConnection();
+        await connection.open();
         await deepLinkToSubscriptions();
       } else {
         await Linking.openURL(PLAY_SUBSCRIPTIONS);
