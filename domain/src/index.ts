@@ -1,6 +1,5 @@
 export * from './account';
 export * from './billing';
-export * from './csv';
 export * from './distance';
 export * from './durations';
 export * from './facility';
