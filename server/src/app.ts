@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
 import Fastify, {
   type FastifyInstance,
   type FastifyServerOptions,
@@ -17,7 +18,9 @@ import { geoRoutes } from './geo/routes';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { healthRoutes } from './http/health';
 import { withoutErrorDetails } from './http/logging';
+import { openApiOptions, openApiRoutes } from './http/openApi';
 import { rateLimitOptions } from './http/rateLimit';
+import { hangUpWhileClosing } from './http/shutdown';
 import { validatorCompiler } from './http/validation';
 import { planRoutes } from './plans/routes';
 import { reportRoutes } from './reports/routes';
@@ -29,6 +32,7 @@ export type AppOptions = Pick<FastifyServerOptions, 'logger' | 'trustProxy'>;
 
 const FEATURES = [
   healthRoutes,
+  openApiRoutes,
   authRoutes,
   syncRoutes,
   reportRoutes,
@@ -50,6 +54,7 @@ export async function buildApp(
     frameworkErrors: handleError,
     return503OnClosing: false,
   });
+  app.removeContentTypeParser('text/plain');
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
@@ -61,6 +66,7 @@ export async function buildApp(
     globalDecompression: false,
   });
   await app.register(rateLimit, rateLimitOptions(dependencies));
+  await app.register(swagger, openApiOptions);
 
   app.addHook('onRequest', guardAccess(dependencies));
   app.addHook('onRequest', guardSubscription(dependencies));
@@ -68,5 +74,6 @@ export async function buildApp(
     await app.register(routes, dependencies);
   }
   cleanUpHourly(app, dependencies);
+  hangUpWhileClosing(app);
   return app;
 }

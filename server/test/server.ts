@@ -53,13 +53,14 @@ export function useServer(overrides = () => ({}), options = {}) {
 }
 
 /** Calls the server with a token, or with none. Each call gives `{ status, headers, body }`. */
-export function clientFor(token?) {
+export function clientFor(token?, { url, headers } = {}) {
   const call = method => async (path, body?) => {
-    const response = await fetch(server.url + path, {
+    const response = await fetch((url ?? server.url) + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...headers,
       },
       body: JSON.stringify(body),
     });

@@ -1,16 +1,26 @@
-import type { FastifyRequest, onRequestAsyncHookHandler } from 'fastify';
+import type {
+  FastifyContextConfig,
+  FastifyRequest,
+  onRequestAsyncHookHandler,
+} from 'fastify';
 import type { Dependencies } from '../dependencies';
 import { Refusal } from '../http/refusal';
 import { findCaller, type Caller } from './sessions';
 
+type Access = 'public' | 'member' | 'admin' | 'owner';
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. Administrators, unless it says otherwise. */
-    access?: 'public' | 'member' | 'admin' | 'owner';
+    access?: Access;
   }
   interface FastifyRequest {
     caller: Caller;
   }
+}
+
+export function accessOf(config?: FastifyContextConfig): Access {
+  return config?.access ?? 'admin';
 }
 
 export function bearerToken(request: FastifyRequest): string {
@@ -21,7 +31,7 @@ export function guardAccess(
   dependencies: Dependencies,
 ): onRequestAsyncHookHandler {
   return async request => {
-    const { access = 'admin' } = request.routeOptions.config;
+    const access = accessOf(request.routeOptions.config);
     if (access === 'public' || request.is404) {
       return;
     }

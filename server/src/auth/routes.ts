@@ -25,6 +25,8 @@ const TRIES_PER_CLIENT = {
   groupId: '/tries',
 };
 
+const tags = ['Sign-in'];
+
 export const authRoutes: Routes = async (app, dependencies) => {
   const { db, now } = dependencies;
 
@@ -34,6 +36,7 @@ export const authRoutes: Routes = async (app, dependencies) => {
       config: { access: 'public', rateLimit: CODES_PER_CLIENT },
       schema: {
         summary: 'Mail a sign-in code',
+        tags,
         body: codeRequestSchema,
         response: NO_CONTENT,
       },
@@ -50,6 +53,7 @@ export const authRoutes: Routes = async (app, dependencies) => {
       config: { access: 'public', rateLimit: TRIES_PER_CLIENT },
       schema: {
         summary: 'Sign in with a mailed code',
+        tags,
         body: signInSchema,
         response: { 200: sessionSchema },
       },
@@ -74,6 +78,7 @@ export const authRoutes: Routes = async (app, dependencies) => {
       config: { access: 'public', rateLimit: TRIES_PER_CLIENT },
       schema: {
         summary: 'Create an organization and sign in as its owner',
+        tags,
         body: signUpSchema,
         response: { 201: sessionSchema },
       },
@@ -91,7 +96,7 @@ export const authRoutes: Routes = async (app, dependencies) => {
     '/auth/sign-out',
     {
       config: { access: 'member', subscription: 'none' },
-      schema: { summary: 'End this session', response: NO_CONTENT },
+      schema: { summary: 'End this session', tags, response: NO_CONTENT },
     },
     async (request, reply) => {
       await endSession(db, bearerToken(request));

@@ -14,7 +14,6 @@ export interface Caller {
   role: Role;
   isOwner: boolean;
   entitlementActive: boolean;
-  entitlementCheckedAt: Date | null;
   entitlementRecheckAt: Date | null;
   everPaid: boolean;
 }
@@ -25,9 +24,8 @@ const FIND_CALLER = {
   name: 'find-caller',
   text: `
     select user_id as "userId", org_id as "orgId", role, is_owner as "isOwner",
-      entitlement_active as "entitlementActive", entitlement_checked_at as "entitlementCheckedAt",
-      entitlement_recheck_at as "entitlementRecheckAt", ever_paid as "everPaid",
-      last_used_at as "lastUsedAt"
+      entitlement_active as "entitlementActive", entitlement_recheck_at as "entitlementRecheckAt",
+      ever_paid as "everPaid", last_used_at as "lastUsedAt"
     from sessions
     join users on users.id = sessions.user_id
     join organizations on organizations.id = users.org_id

@@ -7,6 +7,8 @@ import { NO_CONTENT, type Routes } from '../http/routes';
 import { runEdit, softDelete } from '../setup/syncedRows';
 import { changeFacility, registerFacility } from './facilities';
 
+const tags = ['Facilities'];
+
 export const facilityRoutes: Routes = async (app, { db, now }) => {
   app.post(
     '/facilities',
@@ -15,6 +17,7 @@ export const facilityRoutes: Routes = async (app, { db, now }) => {
       config: { access: 'member', subscription: 'everPaid' },
       schema: {
         summary: 'Register a facility; idempotent on its id',
+        tags,
         body: facilitySchema,
         response: { 201: facilitySchema },
       },
@@ -32,6 +35,7 @@ export const facilityRoutes: Routes = async (app, { db, now }) => {
     {
       schema: {
         summary: 'Edit a facility, or bind it to another tag',
+        tags,
         params: idParamsSchema,
         body: facilityChangeSchema,
         response: { 200: facilitySchema },
@@ -46,6 +50,7 @@ export const facilityRoutes: Routes = async (app, { db, now }) => {
     {
       schema: {
         summary: 'Delete a facility, which frees its tag and keeps its reports',
+        tags,
         params: idParamsSchema,
         response: NO_CONTENT,
       },

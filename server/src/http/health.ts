@@ -10,6 +10,7 @@ export const healthRoutes: Routes = async (app, { db }) => {
       logLevel: 'error',
       schema: {
         summary: 'Check that the server and its database answer',
+        tags: ['Server'],
         response: NO_CONTENT,
       },
     },

@@ -18,16 +18,19 @@ import { addTaskGroup, changeTaskGroup, deleteTaskGroup } from './taskGroups';
 import { addTask, changeTask } from './tasks';
 
 /** One of Setup's lists. Each has the same four routes. */
-interface SetupList<Input, Row> {
+interface SetupList<Input> {
   path: string;
   table: SortedTable;
   noun: string;
-  inputSchema: z.ZodType<Input> & z.ZodObject;
-  rowSchema: z.ZodType<Row>;
-  add(edit: Edit, input: Input): Promise<Row>;
-  change(edit: Edit, id: string, input: Partial<Input>): Promise<Row>;
+  inputSchema: z.ZodType<Input>;
+  changeSchema: z.ZodType<Partial<Input>>;
+  rowSchema: z.ZodType;
+  add(edit: Edit, input: Input): Promise<object>;
+  change(edit: Edit, id: string, input: Partial<Input>): Promise<object>;
   remove(edit: Edit, id: string, deletedAt: Date): Promise<void>;
 }
+
+const tags = ['Setup'];
 
 export const setupRoutes: Routes = async (app, dependencies) => {
   addListRoutes(app, dependencies, {
@@ -35,6 +38,7 @@ export const setupRoutes: Routes = async (app, dependencies) => {
     table: 'customers',
     noun: 'customer',
     inputSchema: customerInputSchema,
+    changeSchema: customerInputSchema.partial(),
     rowSchema: customerSchema,
     add: addCustomer,
     change: changeCustomer,
@@ -45,6 +49,7 @@ export const setupRoutes: Routes = async (app, dependencies) => {
     table: 'taskGroups',
     noun: 'task group',
     inputSchema: taskGroupInputSchema,
+    changeSchema: taskGroupInputSchema.partial(),
     rowSchema: taskGroupSchema,
     add: addTaskGroup,
     change: changeTaskGroup,
@@ -55,6 +60,7 @@ export const setupRoutes: Routes = async (app, dependencies) => {
     table: 'tasks',
     noun: 'task',
     inputSchema: taskInputSchema,
+    changeSchema: taskInputSchema.partial(),
     rowSchema: taskDefinitionSchema,
     add: addTask,
     change: changeTask,
@@ -62,20 +68,20 @@ export const setupRoutes: Routes = async (app, dependencies) => {
   });
 };
 
-function addListRoutes<Input, Row>(
+// The bodies have passed the list's schemas. They are cast because Fastify infers no generic type.
+function addListRoutes<Input>(
   app: Parameters<Routes>[0],
   { db, now }: Dependencies,
-  list: SetupList<Input, Row>,
+  list: SetupList<Input>,
 ): void {
-  const rowSchema: z.ZodType = list.rowSchema;
-
   app.post(
     list.path,
     {
       schema: {
         summary: `Add a ${list.noun}`,
+        tags,
         body: list.inputSchema,
-        response: { 201: rowSchema },
+        response: { 201: list.rowSchema },
       },
     },
     async ({ caller, body }, reply) => {
@@ -91,9 +97,10 @@ function addListRoutes<Input, Row>(
     {
       schema: {
         summary: `Edit a ${list.noun}`,
+        tags,
         params: idParamsSchema,
-        body: list.inputSchema.partial(),
-        response: { 200: rowSchema },
+        body: list.changeSchema,
+        response: { 200: list.rowSchema },
       },
     },
     ({ caller, params, body }) =>
@@ -107,6 +114,7 @@ function addListRoutes<Input, Row>(
     {
       schema: {
         summary: `Delete a ${list.noun}`,
+        tags,
         params: idParamsSchema,
         response: NO_CONTENT,
       },
@@ -124,6 +132,7 @@ function addListRoutes<Input, Row>(
     {
       schema: {
         summary: `Reorder ${list.noun}s`,
+        tags,
         body: reorderSchema,
         response: NO_CONTENT,
       },

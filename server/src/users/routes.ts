@@ -11,6 +11,8 @@ import { invite } from './invite';
 import { deleteOrganization } from './organization';
 import { changeUser, eraseUser, listUsers } from './users';
 
+const tags = ['Users'];
+
 export const userRoutes: Routes = async (app, dependencies) => {
   const { db } = dependencies;
 
@@ -19,6 +21,7 @@ export const userRoutes: Routes = async (app, dependencies) => {
     {
       schema: {
         summary: 'List the users, deactivated ones too',
+        tags,
         response: { 200: userListSchema },
       },
     },
@@ -31,6 +34,7 @@ export const userRoutes: Routes = async (app, dependencies) => {
       config: { access: 'owner' },
       schema: {
         summary: 'Invite a user by e-mail',
+        tags,
         body: invitationSchema,
         response: { 201: userSchema },
       },
@@ -46,6 +50,7 @@ export const userRoutes: Routes = async (app, dependencies) => {
     {
       schema: {
         summary: 'Set a user’s role, or deactivate or reactivate them',
+        tags,
         params: idParamsSchema,
         body: userChangeSchema,
         response: { 200: userSchema },
@@ -63,6 +68,7 @@ export const userRoutes: Routes = async (app, dependencies) => {
       config: { access: 'member', subscription: 'none' },
       schema: {
         summary: 'Delete your account, or as its owner the whole organization',
+        tags,
         body: accountDeletionSchema.nullish(),
         response: NO_CONTENT,
       },
