@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { MINUTE } from '@doorpost/domain';
 import { PNG } from 'pngjs';
 import { expect } from 'vitest';
+import { storeReport } from '../src/reports/store';
 import { nextChangeNo } from '../src/sync/changeCounter';
 import { aMember, anOwner } from './members';
 import { server } from './server';
@@ -66,7 +67,6 @@ export async function withAnotherFacility(site) {
   await server.db
     .insertInto('facilityTags')
     .values({ orgId, facilityId: facility.id, nfcUid })
-    .onConflict(conflict => conflict.doNothing())
     .execute();
   return { ...site, facility };
 }
@@ -148,6 +148,26 @@ export async function aStoredReport(site, overrides = {}) {
   return report;
 }
 
+export const newestFirst = reports =>
+  reports.toSorted((a, b) =>
+    a.submittedAt + a.id < b.submittedAt + b.id ? 1 : -1,
+  );
+
+/** Reports of the last few hours, newest first. Three share each minute, so that pages end on ties. */
+export async function manyReports(site, count) {
+  const sender = { orgId: site.owner.orgId, userId: site.caretaker.id };
+  const reports = Array.from({ length: count }, (_, index) => {
+    const age = (1 + Math.floor(index / 3)) * MINUTE;
+    return aReport(site, {
+      submittedAt: new Date(server.time - age).toISOString(),
+    });
+  });
+  for (const report of reports) {
+    await storeReport(server.db, sender, report, new Date(server.time));
+  }
+  return newestFirst(reports);
+}
+
 /** An open plan, with the id of the report that made it. */
 export async function aStoredPlan(site) {
   const plan = aPlan(site);
@@ -170,3 +190,6 @@ export const idsOf = rows => rows.map(({ id }) => id);
 
 export const listedIds = async (site, query = {}) =>
   idsOf((await pageOf(site, query)).items);
+
+export const syncOf = async ({ caretaker }, since = '') =>
+  (await caretaker.get(`/sync?${new URLSearchParams({ since })}`)).body;

@@ -11,6 +11,7 @@ import {
 } from 'kysely';
 import type { Database } from '../db/connect';
 import type { Tables } from '../db/tables';
+import { endOfDay, startOfDay } from './localTime';
 import type { ReportRow } from './summary';
 
 type Reports<Row = object> = SelectQueryBuilder<Tables, 'reports', Row>;
@@ -24,18 +25,10 @@ export function matchingReports(
     .selectFrom('reports')
     .where(eb => eb.and({ orgId, customerId, facilityId, userId }));
   if (from && timeZone) {
-    reports = reports.where(
-      'submittedAt',
-      '>=',
-      sql<Date>`${from}::timestamp at time zone ${timeZone}`,
-    );
+    reports = reports.where('submittedAt', '>=', startOfDay(from, timeZone));
   }
   if (to && timeZone) {
-    reports = reports.where(
-      'submittedAt',
-      '<',
-      sql<Date>`(${to}::date + 1)::timestamp at time zone ${timeZone}`,
-    );
+    reports = reports.where('submittedAt', '<', endOfDay(to, timeZone));
   }
   return reports;
 }

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import {
   filterChoicesSchema,
   idParamsSchema,
@@ -11,10 +12,12 @@ import {
   visitListSchema,
 } from '@doorpost/domain';
 import { z } from 'zod';
-import type { Routes } from '../http/routes';
+import { NO_CONTENT, type Routes } from '../http/routes';
 import { readReport, readVisits } from './detail';
+import { exportReports } from './export';
 import { readFilterChoices, readTotals } from './filter';
 import { listReports } from './list';
+import { knownTimeZone } from './localTime';
 import { deleteReport, storeReport } from './store';
 
 // The largest valid report is about 2 MB, with every text at its limit and none of it ASCII.
@@ -47,14 +50,31 @@ export const reportRoutes: Routes = async (app, { db, now }) => {
     '/reports',
     {
       config: office,
+      // A HEAD request would run a whole export and throw it away.
+      exposeHeadRoute: false,
       schema: {
         summary: 'List a page of reports, or export them all as CSV',
         tags,
-        querystring: reportQuerySchema,
-        response: { 200: reportPageSchema },
+        querystring: reportQuerySchema.check(knownTimeZone),
+        response: {
+          200: {
+            content: {
+              'application/json': { schema: reportPageSchema },
+              'text/csv': { schema: z.instanceof(Readable) },
+            },
+          },
+        },
       },
     },
-    ({ caller, query }) => listReports(db, caller.orgId, query),
+    async ({ caller, query }, reply) => {
+      if (query.format !== 'csv') {
+        return listReports(db, caller.orgId, query);
+      }
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="reports.csv"')
+        .send(exportReports(db, caller.orgId, query));
+    },
   );
 
   app.get(
@@ -64,7 +84,7 @@ export const reportRoutes: Routes = async (app, { db, now }) => {
       schema: {
         summary: 'Total the reports that match a filter',
         tags,
-        querystring: reportFilterSchema,
+        querystring: reportFilterSchema.check(knownTimeZone),
         response: { 200: reportTotalsSchema },
       },
     },
@@ -106,7 +126,7 @@ export const reportRoutes: Routes = async (app, { db, now }) => {
         summary: 'Delete a report, and undo what it did to planned tasks',
         tags,
         params: idParamsSchema,
-        response: { 204: z.undefined() },
+        response: NO_CONTENT,
       },
     },
     async ({ caller, params }, reply) => {

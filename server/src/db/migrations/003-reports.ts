@@ -83,8 +83,7 @@ export const reports = `
     org_id uuid not null,
     report_id uuid not null,
     signer_type text not null check (signer_type in ('customer', 'manager', 'employee')),
-    -- From 1, as JavaScript counts some single characters as two.
-    signer_name text not null check (length(signer_name) between 1 and 60),
+    signer_name text not null check (length(signer_name) between 2 and 60),
     png bytea not null check (length(png) <= 150 * 1024),
     signed_at timestamptz not null,
     primary key (org_id, report_id),
