@@ -1,0 +1,7 @@
+<!-- Since Android 12, allowBackup no longer stops a transfer to a new phone.
+     The keychain's file would arrive there without the key that opens it. -->
+<data-extraction-rules>
+    <device-transfer>
+        <include domain="database" path="." />
+    </device-transfer>
+</data-extraction-rules>
