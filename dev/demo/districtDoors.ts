@@ -24,7 +24,7 @@ export const DOORS: Door[] = [
   doorOf('Park Avenue', 4),
   doorOf('Station Road', 17),
   doorOf('Orchard Way', 12),
-  doorOf('Mill Lane', 5),
+  doorOf('Mill Lane', 7),
   doorOf('Northgate', 4),
   doorOf('Chapel Row', 3),
   doorOf('Foundry Street', 7),

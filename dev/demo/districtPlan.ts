@@ -46,7 +46,7 @@ export const STREETS: Street[] = [
   street('Harbour Road', '-380,-128 -130,-104 150,-104 390,-70'),
   street('Orchard Way', '-290,168 -130,184 150,184 296,210'),
   street('Mill Lane', '-30,-230 -30,0 -22,92 -22,184'),
-  street('Northgate', '-130,-104 -130,92 -130,184 -150,290', 'secondary'),
+  street('Northgate', '-130,-104 -130,92 -130,184 -150,290'),
   street('Park Avenue', '150,-104 150,184'),
   street('Chapel Row', '-130,0 -275,-18'),
   street('Foundry Street', '-262,-117 -275,-18 -290,168'),

@@ -38,7 +38,7 @@ const COATS: Coat[] = [
 export function StreetTileDrawing({ slot, tile }: PlacedTile): ReactElement {
   const inTileUnits = (points: number) => points / slot.scale;
   return (
-    <TileFrame slot={slot} ground={map.land}>
+    <TileFrame slot={slot}>
       {COATS.map(({ layer, fill = 'none', stroke, width = 0, dashes }, coat) =>
         tile.layers[layer] ? (
           <Path

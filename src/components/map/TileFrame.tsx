@@ -4,7 +4,6 @@ import type { TileSlot } from './viewport';
 
 interface Props {
   slot: TileSlot;
-  ground: string;
   children: ReactNode;
 }
 
@@ -12,24 +11,22 @@ interface Props {
 const OVERLAP = 1;
 
 /** Draws its children in a tile's own units, and hides what reaches past the tile. */
-export function TileFrame({ slot, ground, children }: Props): ReactElement {
+export function TileFrame({ slot, children }: Props): ReactElement {
   const id = useId();
   const { left, top, size, scale } = slot;
-  const square = {
-    x: Math.floor(left),
-    y: Math.floor(top),
-    width: Math.ceil(size) + OVERLAP,
-    height: Math.ceil(size) + OVERLAP,
-  };
   return (
     <>
       <Defs>
         <ClipPath id={id}>
-          <Rect {...square} />
+          <Rect
+            x={left}
+            y={top}
+            width={size + OVERLAP}
+            height={size + OVERLAP}
+          />
         </ClipPath>
       </Defs>
       <G clipPath={`url(#${id})`}>
-        <Rect {...square} fill={ground} />
         <G transform={`translate(${left} ${top}) scale(${scale})`}>
           {children}
         </G>

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@doorpost/domain';
 import type { ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 import { theme } from '../../theme';
 import { MapCanvas } from './MapCanvas';
 import { TileFrame } from './TileFrame';
@@ -22,12 +22,9 @@ export function WorldMap({ center, size }: Props): ReactElement {
       labels={worldLabels(view)}
       credit="Natural Earth, GeoNames"
     >
+      <Rect {...size} fill={map.water} />
       {worldTiles(view).map(({ slot, land, borders }) => (
-        <TileFrame
-          key={`${slot.left}/${slot.top}`}
-          slot={slot}
-          ground={map.water}
-        >
+        <TileFrame key={`${slot.left}/${slot.top}`} slot={slot}>
           <G strokeWidth={1 / slot.scale} strokeLinejoin="round">
             <Path d={land} fill={map.land} stroke={map.shore} />
             <Path d={borders} fill="none" stroke={map.border} />

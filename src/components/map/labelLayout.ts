@@ -52,11 +52,12 @@ function footprintOf({ text, middle, angle }: Label): Box[] {
 const overlap = (a: Box, b: Box) =>
   a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
-/** A level label on its point, or else moved aside by up to `reach`. */
-export function choicesAround(
-  label: Omit<Label, 'angle'>,
-  reach: number,
-): LabelChoices {
+export function contains(box: Box, [x, y]: MapPoint): boolean {
+  return x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
+}
+
+/** A label where it stands, or else moved aside by up to `reach`. */
+export function choicesAround(label: Label, reach: number): LabelChoices {
   const [x, y] = label.middle;
   const aside = [reach / 2, reach].flatMap((shift): MapPoint[] => [
     [x, y + shift],
@@ -64,11 +65,7 @@ export function choicesAround(
     [x + shift, y],
     [x, y - shift],
   ]);
-  return [label.middle, ...aside].map(middle => ({
-    ...label,
-    middle,
-    angle: 0,
-  }));
+  return [label, ...aside.map(middle => ({ ...label, middle }))];
 }
 
 /** Gives each label in turn its best free place. One that finds none is left out. */

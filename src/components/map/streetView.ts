@@ -4,8 +4,15 @@ import {
   type MapPoint,
   type StreetTile,
 } from '@doorpost/domain';
-import { choicesAround, textWidth, type LabelChoices } from './labelLayout';
+import {
+  choicesAround,
+  contains,
+  textWidth,
+  type Label,
+  type LabelChoices,
+} from './labelLayout';
 import { distance, stepsAlong } from './lines';
+import { pinFootprint } from './Pin';
 import {
   isInView,
   metresRoundTheWorld,
@@ -28,6 +35,10 @@ const STEP = 6;
 const STRAIGHT_ENOUGH = 0.985;
 // Any farther, and a number would stand on the house next door.
 const NUMBER_REACH = 10;
+const HOUSE_SIZE = 40;
+
+const nearestTo = (point: MapPoint) => (a: Label, b: Label) =>
+  distance(a.middle, point) - distance(b.middle, point);
 
 export function streetViewport(center: Coordinates, size: Size): Viewport {
   const worldSize = metresRoundTheWorld(center) / METRES_PER_POINT;
@@ -83,37 +94,32 @@ function streetNames(view: Size, tiles: PlacedTile[]): LabelChoices[] {
   }
   // Halfway between the pin and the left edge, a name crowds neither.
   const ideal: MapPoint = [view.width / 4, view.height / 2];
-  return [...byName.values()].map(choices =>
-    choices.sort(
-      (a, b) => distance(a.middle, ideal) - distance(b.middle, ideal),
-    ),
-  );
+  return [...byName.values()].map(choices => choices.sort(nearestTo(ideal)));
+}
+
+/** The pin hides the number of the house it stands at, so that one may go under its tip. */
+function choicesFor(house: Label, pin: MapPoint): LabelChoices {
+  const choices = choicesAround(house, NUMBER_REACH);
+  const isAtPin = pinFootprint(pin).some(box => contains(box, house.middle));
+  const underTip: Label = { ...house, middle: [pin[0], pin[1] + NUMBER_REACH] };
+  return isAtPin ? [...choices, underTip] : choices;
 }
 
 function houseNumbers(view: Size, tiles: PlacedTile[]): LabelChoices[] {
+  const houses: Label[] = [];
+  for (const { slot, tile } of tiles) {
+    for (const { number, x, y } of tile.houses) {
+      const middle = pointOnScreen(slot, [x, y]);
+      // Neighbouring tiles repeat a number, and so does each shop in a building.
+      const repeats = (other: Label) =>
+        other.text === number && distance(other.middle, middle) < HOUSE_SIZE;
+      if (isInView(view, middle) && !houses.some(repeats)) {
+        houses.push({ text: number, kind: 'house', middle, angle: 0 });
+      }
+    }
+  }
   const pin = middleOf(view);
-  const houses = tiles
-    .flatMap(({ slot, tile }) =>
-      tile.houses.map(({ number, x, y }) => ({
-        text: number,
-        middle: pointOnScreen(slot, [x, y]),
-      })),
-    )
-    .filter(({ middle }) => isInView(view, middle))
-    .sort((a, b) => distance(a.middle, pin) - distance(b.middle, pin));
-
-  // Neighbouring tiles, and each shop in a building, repeat its number.
-  const isRepeat = (house: (typeof houses)[number], index: number) =>
-    houses
-      .slice(0, index)
-      .some(
-        ({ text, middle }) =>
-          text === house.text &&
-          distance(middle, house.middle) < 4 * NUMBER_REACH,
-      );
-  return houses
-    .filter((house, index) => !isRepeat(house, index))
-    .map(house => choicesAround({ ...house, kind: 'house' }, NUMBER_REACH));
+  return houses.sort(nearestTo(pin)).map(house => choicesFor(house, pin));
 }
 
 export function streetLabels(view: Size, tiles: PlacedTile[]): LabelChoices[] {

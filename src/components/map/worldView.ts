@@ -42,10 +42,12 @@ export function worldTiles(view: Viewport): WorldTile[] {
 }
 
 function showsOutlines(view: Viewport): boolean {
-  const points = worldTiles(view)
+  // A coast that only touches the corners leaves the map looking empty.
+  const core = { ...view, width: view.width * 0.8, height: view.height * 0.8 };
+  const points = worldTiles(core)
     .flatMap(({ slot, land, borders }) => pathOnScreen(slot, land + borders))
     .flat()
-    .filter(point => isInView(view, point));
+    .filter(point => isInView(core, point));
   return points.length >= LEAST_OUTLINE_POINTS;
 }
 
@@ -69,7 +71,7 @@ function namesInView(
       return [];
     }
     const reach = Math.min(NAME_REACH, areaWidth / 4);
-    return [choicesAround({ text: name, kind, middle }, reach)];
+    return [choicesAround({ text: name, kind, middle, angle: 0 }, reach)];
   });
 }
 
