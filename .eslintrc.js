@@ -117,6 +117,10 @@ module.exports = {
       rules: { 'no-restricted-imports': ['error', ...NEVER_IN_SRC] },
     },
     {
+      files: ['server/**'],
+      rules: { 'react-hooks/rules-of-hooks': 'off' },
+    },
+    {
       files: ['{test,server/test}/**/*.{js,ts,tsx}'],
       env: { jest: true, node: true },
     },
