@@ -28,6 +28,23 @@ const fonts = {
   black: 'Lato-Black',
 } as const;
 
+const radius = {
+  sm: 10,
+  field: 14,
+  button: 16,
+  card: 20,
+  dock: 26,
+  round: 999,
+} as const;
+
+const shadows = {
+  card: '0px 1px 2px rgba(16,24,40,0.05), 0px 6px 18px rgba(16,24,40,0.06)',
+  chosen: '0px 1px 3px rgba(16,24,40,0.14), 0px 3px 8px rgba(16,24,40,0.06)',
+  raised: '0px 8px 20px rgba(7,94,155,0.24)',
+  floating: '0px 2px 6px rgba(16,24,40,0.1), 0px 12px 32px rgba(16,24,40,0.2)',
+  dock: '0px -1px 3px rgba(16,24,40,0.05), 0px -8px 24px rgba(16,24,40,0.09)',
+} as const;
+
 export const theme = {
   colors,
   map,
@@ -45,12 +62,14 @@ export const theme = {
     pageGlow: '#D3E2F4',
   },
   type: {
+    brand: { fontFamily: fonts.black, fontSize: 36, lineHeight: 44 },
     display: { fontFamily: fonts.black, fontSize: 26, lineHeight: 32 },
     title: { fontFamily: fonts.black, fontSize: 20, lineHeight: 25 },
     heading: { fontFamily: fonts.black, fontSize: 17, lineHeight: 22 },
     action: { fontFamily: fonts.black, fontSize: 15, lineHeight: 20 },
     strong: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 20 },
     body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
+    value: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 19 },
     detail: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 17 },
     note: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
     caption: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
@@ -62,16 +81,39 @@ export const theme = {
       letterSpacing: 0.4,
       textTransform: 'uppercase',
     },
-    // No line height: iOS misplaces the text of a one-line field that has one.
-    input: { fontFamily: fonts.bold, fontSize: 16 },
   },
+  /** How far text grows with the system's size. Headers, tabs and pills have less room. */
+  maxTextScale: { content: 2, chrome: 1.3 },
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 },
-  radius: { sm: 10, field: 14, button: 16, card: 20, dock: 26, round: 999 },
   size: { target: 48, mainTarget: 56, column: 640, tablet: 768 },
-  shadows: {
-    card: '0px 1px 2px rgba(16,24,40,0.05), 0px 6px 18px rgba(16,24,40,0.06)',
-    raised: '0px 8px 20px rgba(7,94,155,0.26)',
-    dock: '0px -1px 3px rgba(16,24,40,0.05), 0px -8px 24px rgba(16,24,40,0.09)',
+  radius,
+  shadows,
+  frosted: {
+    backgroundColor: colors.frost,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  // No line height: iOS misplaces the text of a one-line field that has one.
+  fieldBox: {
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderWidth: 1,
+    borderColor: colors.fieldLine,
+    borderRadius: radius.field,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontFamily: fonts.bold,
+    fontSize: 16,
+  },
+  layout: {
+    fill: { flex: 1 },
+    shrink: { flexShrink: 1 },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    center: { alignItems: 'center', justifyContent: 'center' },
+    cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+    centeredText: { textAlign: 'center' },
   },
 } as const;
 
