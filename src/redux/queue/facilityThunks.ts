@@ -1,0 +1,84 @@
+import type { Facility, TagHolder } from '@doorpost/domain';
+import type { Site } from '../../types/draft';
+import type { QueuedFacility } from '../../types/queue';
+import { selectSiteOf } from '../catalog/selectors';
+import { selectDraftsAt } from '../drafts/selectors';
+import { draftMoved } from '../drafts/slice';
+import { deleteDraft } from '../drafts/thunks';
+import { selectUserId } from '../session/selectors';
+import type { Thunk } from '../thunk';
+import { FRESH_DELIVERY } from './backoff';
+import { selectQueuedReportsAt } from './selectors';
+import { facilityWithdrawn } from './slice';
+import { enqueue, storeItem } from './thunks';
+
+// Each of these rejects when storage fails, and can then be tried again.
+
+export const registerFacility =
+  (facility: Facility): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const userId = selectUserId(getState());
+    if (userId) {
+      await dispatch(
+        enqueue({ kind: 'facility', id: facility.id, userId, facility }),
+      );
+    }
+  };
+
+const moveWork =
+  (fromFacilityId: string, site: Site): Thunk<Promise<void>> =>
+  async (dispatch, getState, { work }) => {
+    const { facilityId, customerId, facilityName, customerName } = site;
+    for (const item of selectQueuedReportsAt(getState(), fromFacilityId)) {
+      const report = { ...item.report, facilityId, customerId };
+      const plans = item.plans.map(plan => ({ ...plan, facilityId }));
+      await dispatch(
+        storeItem({
+          ...item,
+          ...FRESH_DELIVERY,
+          report,
+          plans,
+          facilityName,
+          customerName,
+        }),
+      );
+    }
+    for (const draft of selectDraftsAt(getState(), fromFacilityId)) {
+      await work.saveDraft({ ...draft, ...site });
+      dispatch(draftMoved({ draftId: draft.id, site }));
+    }
+  };
+
+/** Sends a refused facility again. The work that waits on it follows its name and customer. */
+export const correctFacility =
+  (
+    item: QueuedFacility,
+    correction: Pick<Facility, 'name' | 'customerId' | 'address'>,
+  ): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const facility = { ...item.facility, ...correction };
+    await dispatch(moveWork(item.id, selectSiteOf(getState(), facility)));
+    await dispatch(storeItem({ ...item, ...FRESH_DELIVERY, facility }));
+  };
+
+/** Also deletes its draft. Does nothing while a signed report waits on the facility. */
+export const discardFacility =
+  (item: QueuedFacility): Thunk<Promise<void>> =>
+  async (dispatch, getState, { work }) => {
+    if (selectQueuedReportsAt(getState(), item.id).length > 0) {
+      return;
+    }
+    for (const draft of selectDraftsAt(getState(), item.id)) {
+      await dispatch(deleteDraft(draft.id));
+    }
+    await work.removeItem(item);
+    dispatch(facilityWithdrawn(item.id));
+  };
+
+/** A colleague registered the same tag first, so the waiting work goes to their facility. */
+export const yieldToTagHolder =
+  (item: QueuedFacility, holder: TagHolder): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    await dispatch(moveWork(item.id, selectSiteOf(getState(), holder)));
+    await dispatch(discardFacility(item));
+  };
