@@ -1,0 +1,89 @@
+import { ENTITLEMENT_RECHECK } from '@doorpost/domain';
+import { serverApi } from '../api/serverApi';
+import { onlineChanged } from '../redux/connection/slice';
+import { selectQueueItems } from '../redux/queue/selectors';
+import type { RootState } from '../redux/rootReducer';
+import { selectToken } from '../redux/session/selectors';
+import type { AppStore } from '../redux/store';
+import type { Services } from '../services';
+import type { Clock } from '../services/clock';
+import type { NetworkMonitor } from '../services/network';
+import type { Pull } from './pull';
+import type { Sender } from './sender';
+
+type Stop = () => void;
+
+function onChange(
+  store: AppStore,
+  select: (state: RootState) => unknown,
+  react: () => void,
+): Stop {
+  let last = select(store.getState());
+  return store.subscribe(() => {
+    const current = select(store.getState());
+    if (current !== last) {
+      last = current;
+      react();
+    }
+  });
+}
+
+function onReconnect(network: NetworkMonitor, react: () => void): Stop {
+  let last = network.status();
+  return network.subscribe(() => {
+    const current = network.status();
+    const improved =
+      (current.connected && !last.connected) ||
+      (current.reachable && !last.reachable);
+    last = current;
+    if (improved) {
+      react();
+    }
+  });
+}
+
+function every(clock: Clock, interval: number, task: () => void): Stop {
+  let cancel: Stop;
+  const wait = (): void => {
+    cancel = clock.after(interval, () => {
+      task();
+      wait();
+    });
+  };
+  wait();
+  return () => cancel();
+}
+
+/** Everything that starts a sync or a send, apart from an upload and the user. */
+export function watchTriggers(
+  store: AppStore,
+  { network, foreground, clock }: Services,
+  sender: Sender,
+  pull: Pull,
+): Stop {
+  const mirrorNetwork = (): void => {
+    store.dispatch(onlineChanged(network.status().connected));
+  };
+  mirrorNetwork();
+
+  const stops = [
+    network.subscribe(mirrorNetwork),
+    onChange(store, selectToken, pull),
+    onChange(store, selectQueueItems, sender.sendDue),
+    onReconnect(network, () => {
+      sender.sendNow();
+      void pull();
+      store.dispatch(serverApi.internalActions.onOnline());
+    }),
+    foreground.subscribe(() => {
+      if (foreground.isActive()) {
+        // Timers stand still in the background.
+        sender.sendDue();
+        void pull();
+      }
+    }),
+    // A sync brings the entitlement.
+    every(clock, ENTITLEMENT_RECHECK, pull),
+  ];
+  return () => stops.forEach(stop => stop());
+}
