@@ -1,0 +1,4 @@
+export const signUpScreens = <></>;
+export const paywallScreens = <></>;
+export const reconnectScreens = <></>;
+export const accountScreens = <></>;

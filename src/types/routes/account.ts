@@ -1,0 +1,7 @@
+import type { SignIn } from '@doorpost/domain';
+
+export type AccountRoutes = {
+  /** After a right code for an address that has no account. */
+  NoAccount: SignIn;
+  Account: undefined;
+};
