@@ -15,6 +15,8 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
+  // Otherwise the domain's files take the app's, which needs React Native installed.
+  tsconfig: 'tsconfig.json',
   // The domain package is TypeScript source, so it is compiled in.
   external: Object.keys(dependencies).filter(
     name => name !== '@doorpost/domain',

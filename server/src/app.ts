@@ -68,6 +68,10 @@ export async function buildApp(
   await app.register(rateLimit, rateLimitOptions(dependencies));
   await app.register(swagger, openApiOptions);
 
+  // A phone's HTTP cache would outlast a sign-out.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   app.addHook('onRequest', guardAccess(dependencies));
   app.addHook('onRequest', guardSubscription(dependencies));
   for (const routes of FEATURES) {

@@ -1,6 +1,6 @@
-import type pg from 'pg';
+import { sql } from 'kysely';
 import { buildApp, type AppOptions } from './app';
-import { connect, type Connection } from './db/connect';
+import { connect, type Connection, type Database } from './db/connect';
 import { migrate } from './db/migrate';
 import type { Dependencies } from './dependencies';
 import { SettingsError } from './settings';
@@ -31,7 +31,7 @@ export async function startServer({
 }: StartOptions): Promise<RunningServer> {
   const { db, pool } = connect(databaseUrl);
   try {
-    await requireDatabase(pool);
+    await requireDatabase(db);
     await migrate(db);
     const app = await buildApp(
       { db, pool, now, ...services },
@@ -48,19 +48,24 @@ export async function startServer({
     };
     return { url, db, pool, close };
   } catch (error) {
-    await pool.end();
+    await db.destroy();
     throw error;
   }
 }
 
-async function requireDatabase(pool: pg.Pool): Promise<void> {
-  try {
-    await pool.query('select 1');
-  } catch (error) {
-    // A host with several addresses fails with a code and no message.
-    const { message, code } = error as NodeJS.ErrnoException;
+async function requireDatabase(db: Database): Promise<void> {
+  const { rows } = await sql<{ serverEncoding: string }>`show server_encoding`
+    .execute(db)
+    .catch(({ message, code }: NodeJS.ErrnoException) => {
+      // A host with several addresses fails with a code and no message.
+      throw new SettingsError(
+        `Cannot connect to PostgreSQL (${message || code}). Start it, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE.`,
+      );
+    });
+  // Any other would refuse a signed report for an emoji in a comment.
+  if (rows[0]?.serverEncoding !== 'UTF8') {
     throw new SettingsError(
-      `Cannot connect to PostgreSQL (${message || code}). Start it, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE.`,
+      'Set DATABASE_URL to a database with the encoding UTF8.',
     );
   }
 }

@@ -16,7 +16,7 @@ export const healthRoutes: Routes = async (app, { db }) => {
     },
     async (_request, reply) => {
       await sql`select 1`.execute(db);
-      return reply.status(204).header('cache-control', 'no-store').send();
+      return reply.status(204).send();
     },
   );
 };
