@@ -4,23 +4,35 @@ interface Closable {
   close(): Promise<void>;
 }
 
-/** Starts something that has to be closed when the command ends. */
+/** Notes something that is starting, so that it gets closed in the end. */
 export type Keep = <Part extends Closable>(
   starting: Promise<Part>,
 ) => Promise<Part>;
 
+export function createKeeper(): { keep: Keep; closeAll(): Promise<void> } {
+  const kept: Promise<Closable | null>[] = [];
+  return {
+    keep(starting) {
+      kept.push(starting.catch(() => null));
+      return starting;
+    },
+    async closeAll() {
+      while (kept.length > 0) {
+        const newest = await kept.pop();
+        await newest?.close();
+      }
+    },
+  };
+}
+
 /** For a command that serves until Ctrl-C. */
 export const untilStopped = new Promise<never>(() => {});
 
-/** Runs `main` until it ends, fails or gets a signal. Then closes what it kept, last first, and exits. */
+/** Runs `main` until it ends, fails or gets a signal. Then closes what it kept, and exits. */
 export async function runCommand(
   main: (keep: Keep) => Promise<void>,
 ): Promise<void> {
-  const kept: Promise<Closable | null>[] = [];
-  const keep: Keep = starting => {
-    kept.push(starting.catch(() => null));
-    return starting;
-  };
+  const { keep, closeAll } = createKeeper();
   const signalled = new Promise(resolve => {
     ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach(signal =>
       process.on(signal, resolve),
@@ -33,8 +45,6 @@ export async function runCommand(
     console.error(error instanceof SettingsError ? error.message : error);
     process.exitCode = 1;
   }
-  while (kept.length > 0) {
-    await (await kept.pop())?.close();
-  }
+  await closeAll();
   process.exit();
 }
