@@ -12,12 +12,9 @@ const UNCOMPILED_PACKAGES = [
   'uuid',
 ];
 
-const ON_BOTH_PLATFORMS = [
-  '<rootDir>/src/services/device/**/*.test.{ts,tsx}',
-  '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
-];
+const ADAPTERS = ['<rootDir>/src/services/device/**/*.test.{ts,tsx}'];
 
-const ONCE = [
+const UNITS = [
   '<rootDir>/src/**/*.test.{ts,tsx}',
   '<rootDir>/dev/{standIns,phone}/**/*.test.{ts,tsx}',
   '<rootDir>/test/queue/**/*.test.{ts,tsx}',
@@ -35,11 +32,20 @@ const project = (platform, testMatch) => ({
   ],
 });
 
+const acceptance = platform => ({
+  ...project(platform, ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}']),
+  globalSetup: '<rootDir>/test/support/globalSetup.js',
+  globalTeardown: '<rootDir>/test/support/globalTeardown.js',
+  setupFilesAfterEnv: ['<rootDir>/test/support/environment.ts'],
+});
+
 // The app's own tests. What runs in Node is in vitest.config.mts.
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    project('ios', [...ON_BOTH_PLATFORMS, ...ONCE]),
-    project('android', ON_BOTH_PLATFORMS),
+    project('ios', UNITS),
+    project('android', ADAPTERS),
+    acceptance('ios'),
+    acceptance('android'),
   ],
 };

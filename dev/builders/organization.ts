@@ -1,4 +1,5 @@
 import type { Customer, Facility } from '@doorpost/domain';
+import { LINDEN_COURT } from '../demo/places';
 import {
   addMember,
   registerOwner,
@@ -56,6 +57,7 @@ export async function createSmallOrganization(
     facility: await addFacility(owner, customer, {
       name: names.facility,
       address: names.address,
+      nfcUid: LINDEN_COURT.nfcUid,
     }),
     tasks: {
       bulbs: await addTask(owner, electrical, names.bulbs),

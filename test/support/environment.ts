@@ -1,0 +1,9 @@
+import { configure } from '@testing-library/react-native';
+
+// Only a failing test waits this long.
+configure({ asyncUtilTimeout: 20_000 });
+
+// The server answers when it likes, so no act() could enclose each update.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
