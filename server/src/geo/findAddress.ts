@@ -41,15 +41,18 @@ async function nearestStreetName(db: Database, place: Coordinates) {
   return street?.name;
 }
 
-/** An imported region knows its towns by their local names, so it is asked first. */
+async function nearestImportedTownName(db: Database, place: Coordinates) {
+  const town = await nearestNamed(place, TOWN_REACH_METRES, bounds =>
+    featuresWithin(db, bounds, ['town']),
+  );
+  return town?.name;
+}
+
 async function nearestTownName(db: Database, place: Coordinates) {
-  const town =
-    (await nearestNamed(place, TOWN_REACH_METRES, bounds =>
-      featuresWithin(db, bounds, ['town']),
-    )) ??
-    (await nearestNamed(place, TOWN_REACH_METRES, bounds =>
-      worldTownsWithin(db, bounds),
-    ));
+  const town = await nearestNamed(place, TOWN_REACH_METRES, async bounds => [
+    ...(await featuresWithin(db, bounds, ['town'])),
+    ...(await worldTownsWithin(db, bounds)),
+  ]);
   return town?.name;
 }
 
@@ -62,17 +65,19 @@ export async function findAddress(
 ): Promise<FoundAddress> {
   const house = await nearestHouse(db, place);
   const street = house?.street ?? (await nearestStreetName(db, place));
-  const town = house?.town ?? (await nearestTownName(db, place));
+  if (!street) {
+    const town = await nearestTownName(db, place);
+    return { address: town ?? '', precision: town ? 'town' : 'none' };
+  }
 
-  if (house && street) {
-    const firstLine = `${street} ${house.name}`;
-    const secondLine = join(' ', [house.postcode, town]);
-    return { address: join(', ', [firstLine, secondLine]), precision: 'house' };
-  }
-  if (street) {
-    return { address: join(', ', [street, town]), precision: 'street' };
-  }
-  return town
-    ? { address: town, precision: 'town' }
-    : { address: '', precision: 'none' };
+  // A region knows its towns by their local names, so it is asked before the world's list.
+  const town =
+    house?.town ??
+    (await nearestImportedTownName(db, place)) ??
+    (await nearestTownName(db, place));
+  const lines = [
+    join(' ', [street, house?.name]),
+    join(' ', [house?.postcode, town]),
+  ];
+  return { address: join(', ', lines), precision: house ? 'house' : 'street' };
 }

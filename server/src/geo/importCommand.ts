@@ -25,7 +25,7 @@ function readArguments(): { file: string; region: string } {
 
 function describe(counts: ImportCounts): string {
   return Object.entries(counts)
-    .map(([things, count]) => `${count.toLocaleString('en-GB')} ${things}`)
+    .map(([things, count]) => `${things}: ${count.toLocaleString('en-GB')}`)
     .join(', ');
 }
 
@@ -57,7 +57,7 @@ async function run(): Promise<void> {
       features,
       progressEverySecond(),
     );
-    console.log(`The region "${region}" now has ${describe(counts)}.`);
+    console.log(`Imported "${region}" (${describe(counts)}).`);
   } finally {
     await db.destroy();
   }

@@ -18,6 +18,9 @@ const FULL_TURN = 2 * Math.PI;
 
 /** Where a line from one point through another meets the frame. */
 function extend(from: MapPoint, [x, y]: MapPoint, frame: Frame): MapPoint {
+  if ([x, y].some(at => at === frame.min || at === frame.max)) {
+    return [x, y];
+  }
   const [dx, dy] = [x - from[0], y - from[1]];
   const stepsToEdge = (at: number, step: number) =>
     step === 0 ? Infinity : ((step > 0 ? frame.max : frame.min) - at) / step;
