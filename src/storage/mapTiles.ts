@@ -10,7 +10,7 @@ interface Entry {
 }
 
 const PREFIX = 'map-tile/';
-const MOST_TILES = 2000;
+const MOST_TILES = 1000;
 // In UTF-16 units. Each takes three bytes at most, which keeps a value well under Android's 2 MB.
 const LONGEST_TILE = 300_000;
 const LONGEST_TOTAL = 20_000_000;
@@ -59,21 +59,23 @@ export async function keepTile(
     return;
   }
   const key = `${PREFIX}${tileId} ${now} ${json.length}`;
-  await storage.setItem(key, json);
+  const others = (await newestFirst(storage)).filter(
+    entry => entry.key !== key,
+  );
 
   const surplus: Entry[] = [];
-  let count = 0;
-  let total = 0;
-  for (const entry of await newestFirst(storage)) {
-    const isReplaced = entry.tileId === tileId && entry.key !== key;
+  let count = 1;
+  let total = json.length;
+  for (const entry of others) {
     const fits = count < MOST_TILES && total + entry.length <= LONGEST_TOTAL;
-    if (isReplaced || !fits) {
+    if (entry.tileId === tileId || !fits) {
       surplus.push(entry);
     } else {
       count += 1;
       total += entry.length;
     }
   }
+  await storage.setItem(key, json);
   await remove(storage, surplus);
 }
 
