@@ -1,9 +1,9 @@
 // Draws the app icon into both native projects.
-import { execSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { chromium, type Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 import { PNG } from 'pngjs';
+import { launchChromium } from '../browser/chromium';
 import {
   androidBackground,
   androidForeground,
@@ -75,9 +75,7 @@ function save(path: string, content: string | Buffer): void {
 async function main(): Promise<void> {
   save(`${ANDROID}/drawable/ic_launcher_background.xml`, androidBackground);
   save(`${ANDROID}/drawable/ic_launcher_foreground.xml`, androidForeground);
-  const browser = await chromium.launch({
-    executablePath: execSync('command -v chromium').toString().trim(),
-  });
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage();
     for (const bitmap of BITMAPS) {

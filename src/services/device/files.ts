@@ -58,7 +58,7 @@ function transfer(
 
 /**
  * A streamed body has no length to compare with, and a proxy can end a cut-off
- * one as if it were whole. The server pauses only within a row, so it shows.
+ * one as if it were whole. So the server ends no piece but the last with a row.
  */
 async function endsWithWholeRow(path: string, size: number): Promise<boolean> {
   const position = size - ROW_END.length;

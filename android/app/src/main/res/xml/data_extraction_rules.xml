@@ -1,5 +1,5 @@
 <!-- Since Android 12, allowBackup no longer stops a transfer to a new phone.
-     The keychain's file would arrive there without the key that opens it. -->
+     Only the database goes: the keychain's file would arrive without the key that opens it. -->
 <data-extraction-rules>
     <device-transfer>
         <include domain="database" path="." />
