@@ -1,5 +1,5 @@
 import { theme } from '../../src/theme';
-import { mark } from './mark';
+import { mark } from '../../src/theme/mark';
 
 // An adaptive icon's layers are 108 wide. A launcher shows the middle 72 of them.
 const CANVAS = 108;

@@ -40,24 +40,18 @@ export function DeviceDayPicker({
       accessibilityLabel={label}
       accessibilityValue={{ text: shownDay }}
       onPress={() => DateTimePickerAndroid.open(calendar)}
-      style={({ pressed }) => [styles.field, pressed && styles.pressed]}
     >
-      <Text style={styles.day}>{shownDay}</Text>
+      {({ pressed }) => (
+        <Text style={[styles.field, pressed && styles.pressed]}>
+          {shownDay}
+        </Text>
+      )}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   control: { alignSelf: 'flex-start', minHeight: theme.size.target },
-  field: {
-    minHeight: theme.size.target,
-    justifyContent: 'center',
-    paddingHorizontal: theme.spacing.lg,
-    borderWidth: 1,
-    borderColor: theme.colors.fieldLine,
-    borderRadius: theme.radius.field,
-    backgroundColor: theme.colors.surface,
-  },
+  field: { ...theme.fieldBox, textAlignVertical: 'center' },
   pressed: { backgroundColor: theme.colors.primaryTint },
-  day: { ...theme.type.input, color: theme.colors.text },
 });
