@@ -13,7 +13,7 @@ interface StartOptions
   now?: Dependencies['now'];
 }
 
-export interface RunningServer extends Connection {
+interface RunningServer extends Connection {
   url: string;
   /** Finishes the requests in flight, then closes the database connections. */
   close(): Promise<void>;

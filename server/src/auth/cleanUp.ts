@@ -1,3 +1,4 @@
+import { clearInterval, setInterval } from 'node:timers';
 import { HOUR } from '@doorpost/domain';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../db/connect';

@@ -6,6 +6,7 @@ import { clientFor, server, useServer } from '../../test/server';
 import {
   anAddress,
   askForCode,
+  lastCodeFor,
   mailedCode,
   mailsTo,
   otherThan,
@@ -77,6 +78,15 @@ describe('a code', () => {
   test('has expired a moment later', async () => {
     const { email, code } = await aUserWithCode();
     server.advanceClock(10 * MINUTE + 1);
+    expect(await verify(email, code)).toMatchObject(WRONG_CODE);
+  });
+
+  test('is replaced by a resend', async () => {
+    const { email, code } = await aUserWithCode();
+    // Once in a million, the new code is the old one.
+    while (lastCodeFor(email) === code) {
+      await askForCode(email);
+    }
     expect(await verify(email, code)).toMatchObject(WRONG_CODE);
   });
 

@@ -20,7 +20,7 @@ export const openApiOptions: FastifyDynamicSwaggerOptions = {
     },
   },
   // Adds what no route's schema says: who may call it, and what a refusal looks like.
-  transform: ({ schema, ...input }) => {
+  transform: ({ schema = {}, ...input }) => {
     const access = accessOf(input.route.config);
     return jsonSchemaTransform({
       ...input,

@@ -40,6 +40,12 @@ function refuseBrokenRule(error: unknown): never {
   throw error;
 }
 
+export function readUser(db: Database, id: string): Promise<User> {
+  return selectUsers(db)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('user'));
+}
+
 export function findActiveUser(
   db: Database,
   email: string,
