@@ -1,0 +1,118 @@
+import type { ReportDetail, ReportSummary } from '@doorpost/domain';
+import FileX from 'lucide-react-native/icons/file-x';
+import type { FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReportQuery } from '../../../api/reports';
+import { toFailure } from '../../../api/serverApi';
+import { LoadFailure } from '../../../components/LoadFailure';
+import { NextVisitCard } from '../../../components/report/NextVisitCard';
+import { SignatureCard } from '../../../components/report/SignatureCard';
+import { WorkCard } from '../../../components/report/WorkCard';
+import {
+  Body,
+  CardPlaceholders,
+  Header,
+  Message,
+} from '../../../components/ui';
+import { formatDate } from '../../../text/time';
+import { joinDetails } from '../../../text/words';
+import { theme } from '../../../theme';
+import type { ApiFailure } from '../../../types/apiFailure';
+import { DeleteReportButton } from './DeleteReportButton';
+import { DetailsCard } from './DetailsCard';
+import { PositionCard } from './PositionCard';
+import { ProofCard } from './ProofCard';
+
+interface CardsProps {
+  report: ReportDetail;
+  twoColumns?: boolean;
+}
+
+const Cards: FC<CardsProps> = ({ report, twoColumns }) => (
+  <View style={[styles.cards, twoColumns && styles.sideBySide]}>
+    <View style={[styles.cards, twoColumns && theme.layout.fill]}>
+      <ProofCard report={report} />
+      {twoColumns && <PositionCard report={report} />}
+    </View>
+    <View style={[styles.cards, twoColumns && theme.layout.fill]}>
+      <WorkCard entries={report.entries} consumables={report.consumables} />
+      <NextVisitCard plans={report.plannedTasks} />
+      <SignatureCard
+        signature={report.signature}
+        submittedAt={report.submittedAt}
+      />
+      {!twoColumns && <PositionCard report={report} />}
+      <DetailsCard report={report} />
+    </View>
+  </View>
+);
+
+interface NotLoadedProps {
+  failure: ApiFailure | null;
+  onRetry(): void;
+}
+
+const NotLoaded: FC<NotLoadedProps> = ({ failure, onRetry }) => {
+  if (!failure) {
+    return <CardPlaceholders count={3} />;
+  }
+  return failure.code === 'not_found' ? (
+    <Message
+      icon={FileX}
+      tone="neutral"
+      title="This report has been deleted"
+      text="An administrator removed it a moment ago."
+    />
+  ) : (
+    <LoadFailure failure={failure} onRetry={onRetry} />
+  );
+};
+
+interface Props {
+  reportId: string;
+  /** Fills the header while the rest is loading. */
+  summary?: ReportSummary;
+  twoColumns?: boolean;
+  /** On a screen of its own: the way back, which deleting the report also takes. */
+  onBack?(): void;
+}
+
+/** A whole report under its header, for the tablet's pane and for the phone's screen. */
+export const ReportView: FC<Props> = ({
+  reportId,
+  summary,
+  twoColumns,
+  onBack,
+}) => {
+  const { currentData: report, ...query } = useReportQuery(reportId);
+  const known = summary ?? report;
+  return (
+    <>
+      <Header
+        title={known?.facilityName ?? 'Report'}
+        subtitle={
+          known &&
+          joinDetails(known.customerName, formatDate(known.submittedAt))
+        }
+        onBack={onBack}
+      >
+        {report && <DeleteReportButton report={report} onDeleted={onBack} />}
+      </Header>
+      <Body tabIndex={0}>
+        {report ? (
+          <Cards report={report} twoColumns={twoColumns} />
+        ) : (
+          <NotLoaded
+            failure={query.isError ? toFailure(query.error) : null}
+            onRetry={query.refetch}
+          />
+        )}
+      </Body>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  cards: { gap: theme.spacing.md },
+  sideBySide: { flexDirection: 'row' },
+});

@@ -1,0 +1,83 @@
+import {
+  MINUTE,
+  wasPhoneClockAhead,
+  type Presence,
+  type ReportDetail,
+} from '@doorpost/domain';
+import { formatDuration } from '../../text/time';
+
+const between = (earlier: string, later: string): number =>
+  Date.parse(later) - Date.parse(earlier);
+
+function formatKilometres(metres: number): string {
+  return `${(metres / 1000).toFixed(metres < 10_000 ? 1 : 0)} km`;
+}
+
+function formatLength(metres: number): string {
+  return metres < 1000 ? `${Math.round(metres)} m` : formatKilometres(metres);
+}
+
+export function describeVerdict({ verdict, distance }: Presence): string {
+  if (verdict === 'away' && distance !== null) {
+    return `${formatKilometres(distance)} away`;
+  }
+  return verdict === 'onSite' ? 'On site' : 'No position';
+}
+
+export function describePosition({
+  presence: { verdict, distance },
+  deviceAccuracy,
+}: ReportDetail): { title: string; detail: string } {
+  if (distance === null || deviceAccuracy === null) {
+    return {
+      title: 'The phone gave no position',
+      detail: 'The tag read stands without one',
+    };
+  }
+  const accuracy = formatLength(deviceAccuracy);
+  return {
+    title: `${formatLength(distance)} from the facility`,
+    detail:
+      verdict === 'noPosition'
+        ? `Accurate only to ${accuracy}, too rough to judge`
+        : `Accurate to ${accuracy}`,
+  };
+}
+
+export function describeSigning({
+  tagReadAt,
+  submittedAt,
+}: ReportDetail): string {
+  const duration = between(tagReadAt, submittedAt);
+  return `${duration < MINUTE ? 'Right' : formatDuration(duration)} after the tag read`;
+}
+
+export function describeReceipt({
+  submittedAt,
+  receivedAt,
+}: ReportDetail): string {
+  if (wasPhoneClockAhead(submittedAt, receivedAt)) {
+    return 'By the server’s clock';
+  }
+  const delay = between(submittedAt, receivedAt);
+  return delay < MINUTE ? 'At once' : `${formatDuration(delay)} later`;
+}
+
+/** What the office should know before it relies on the proof. */
+export function caveatsOf({
+  tagReplaced,
+  submittedAt,
+  receivedAt,
+}: ReportDetail): string[] {
+  const caveats = [];
+  if (tagReplaced) {
+    caveats.push('This tag has since been replaced by another.');
+  }
+  if (wasPhoneClockAhead(submittedAt, receivedAt)) {
+    const lead = formatDuration(between(receivedAt, submittedAt));
+    caveats.push(
+      `The phone’s clock was at least ${lead} ahead of the server’s, so its times are too late.`,
+    );
+  }
+  return caveats;
+}
