@@ -48,8 +48,7 @@ export function createFakeBilling(
         return report(buyer, 'dev-active');
       case 'expired':
         // Stands in for the server's daily check, so that nobody has to wait for it.
-        await report(buyer, 'dev-expired');
-        return { status: 'inactive' };
+        return report(buyer, 'dev-expired');
       case 'refused':
         return report(buyer, 'dev-forged');
       case 'pending':

@@ -7,6 +7,11 @@ import { createStore, loadCache, type AppStore } from '../redux/store';
 import type { Services } from '../services';
 import { createWorkStorage } from '../storage/workStorage';
 import { createPull, type Pull } from './pull';
+import {
+  createCallBilling,
+  watchPurchase,
+  type CallBilling,
+} from './purchaseCheck';
 import { createSender } from './sender';
 import { watchTriggers } from './triggers';
 
@@ -16,6 +21,7 @@ export interface Runtime {
   services: Services;
   client: ApiClient;
   pull: Pull;
+  callBilling: CallBilling;
   /** Resolves once the cache, the session and its stored work are loaded. */
   start(): Promise<void>;
   stop(): void;
@@ -45,20 +51,25 @@ export function createRuntime(
     void pull();
     store.dispatch(serverApi.util.invalidateTags(['Reports']));
   });
-  let stopWatching = (): void => {};
+  const callBilling = createCallBilling(store, extra, pull);
+  let watchers: (() => void)[] = [];
 
   return {
     store,
     services,
     client,
     pull,
+    callBilling,
     async start() {
-      stopWatching = watchTriggers(store, services, sender, pull);
+      watchers = [
+        watchTriggers(store, services, sender, pull),
+        watchPurchase(store, services.clock, callBilling),
+      ];
       await loadCache(store);
       await store.dispatch(resumeSession());
     },
     stop() {
-      stopWatching();
+      watchers.forEach(stop => stop());
       sender.stop();
       store.dispatch(serverApi.util.resetApiState());
     },

@@ -1,0 +1,91 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import LogOut from 'lucide-react-native/icons/log-out';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useState, type FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { LegalLinks } from '../../components/LegalLinks';
+import { SignOutSheet } from '../../components/SignOutSheet';
+import {
+  Body,
+  Button,
+  Card,
+  Divider,
+  Fact,
+  Header,
+  IconTile,
+  Row,
+  Screen,
+  Text,
+} from '../../components/ui';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectOrganization, selectUser } from '../../redux/account/selectors';
+import { ROLE_NAMES } from '../../text/words';
+import { theme } from '../../theme';
+import type { ScreenProps } from '../../types/routes';
+import { SubscriptionCard } from './components/SubscriptionCard';
+
+export const AccountScreen: FC<ScreenProps<'Account'>> = ({ navigation }) => {
+  const { version } = useRuntime().settings;
+  const user = useAppSelector(selectUser);
+  const organization = useAppSelector(selectOrganization);
+  const [signingOut, setSigningOut] = useState(false);
+
+  if (!user || !organization) {
+    return <Screen />;
+  }
+  return (
+    <Screen
+      dock={
+        <Button
+          look="tinted"
+          icon={LogOut}
+          title="Sign out"
+          onPress={() => setSigningOut(true)}
+        />
+      }
+    >
+      <Header title="Account" onBack={navigation.goBack} />
+      <Body>
+        <Card>
+          <Row
+            heading
+            leading={<Avatar name={user.displayName} />}
+            title={user.displayName}
+            detail={user.email}
+          />
+          <Divider />
+          <View style={styles.facts}>
+            <Fact label="Organization" value={organization.name} />
+            <Fact
+              label="Role"
+              value={user.isOwner ? 'Account owner' : ROLE_NAMES[user.role]}
+            />
+          </View>
+        </Card>
+        <SubscriptionCard organization={organization} isOwner={user.isOwner} />
+        <Card onPress={() => navigation.navigate('DeleteAccount')}>
+          <Row
+            leading={<IconTile icon={UserRoundX} tone="failed" />}
+            title="Delete account"
+            trailing={
+              <ChevronRight color={theme.colors.textSecondary} size={20} />
+            }
+          />
+        </Card>
+        <View>
+          <LegalLinks />
+          <Text variant="note" centered>
+            Doorpost {version}
+          </Text>
+        </View>
+      </Body>
+      <SignOutSheet visible={signingOut} onClose={() => setSigningOut(false)} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', gap: theme.spacing.md },
+});

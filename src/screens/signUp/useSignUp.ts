@@ -1,0 +1,66 @@
+import { signUpSchema, type SignIn, type SignUp } from '@doorpost/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { useRegisterMutation, useRequestCodeMutation } from '../../api/auth';
+import { toFailure } from '../../api/serverApi';
+import { showToast } from '../../components/ui';
+import { useAppDispatch } from '../../hooks/useStore';
+import { signIn } from '../../redux/session/thunks';
+
+interface SignUpFlow {
+  form: UseFormReturn<SignUp>;
+  /** The code from the sign-in screen ran out while the form was open. */
+  needsNewCode: boolean;
+  sendingCode: boolean;
+  sendNewCode(): Promise<void>;
+  submit(): Promise<void>;
+}
+
+export function useSignUp({ email, code }: SignIn): SignUpFlow {
+  const dispatch = useAppDispatch();
+  const [register] = useRegisterMutation();
+  const [requestCode, { isLoading: sendingCode }] = useRequestCodeMutation();
+  const [needsNewCode, setNeedsNewCode] = useState(false);
+  const form = useForm<SignUp>({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { email, code, organizationName: '', displayName: '' },
+  });
+
+  async function sendNewCode(): Promise<void> {
+    form.setValue('code', '');
+    form.clearErrors();
+    const { error } = await requestCode(email);
+    if (error) {
+      form.setError('code', { message: toFailure(error).message });
+    } else {
+      showToast('New code sent', email);
+    }
+  }
+
+  async function signUp(values: SignUp): Promise<void> {
+    const answer = await register(values);
+    if (!answer.error) {
+      Keyboard.dismiss();
+      return dispatch(signIn(answer.data));
+    }
+    const failure = toFailure(answer.error);
+    if (failure.code !== 'wrong_code') {
+      form.setError('root', { message: failure.message });
+    } else if (needsNewCode) {
+      form.setError('code', { message: failure.message });
+    } else {
+      await sendNewCode();
+      setNeedsNewCode(true);
+    }
+  }
+
+  return {
+    form,
+    needsNewCode,
+    sendingCode,
+    sendNewCode,
+    submit: form.handleSubmit(signUp),
+  };
+}
