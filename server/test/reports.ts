@@ -163,7 +163,7 @@ export async function manyReports(site, count) {
     });
   });
   for (const report of reports) {
-    await storeReport(server.db, sender, report, new Date(server.time));
+    await storeReport(server.pool, sender, report, new Date(server.time));
   }
   return newestFirst(reports);
 }

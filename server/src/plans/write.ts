@@ -1,49 +1,10 @@
-import type { PlannedTask, SignedReport } from '@doorpost/domain';
+import type { PlannedTask } from '@doorpost/domain';
 import type { Transaction } from 'kysely';
 import type { Database } from '../db/connect';
 import type { Tables } from '../db/tables';
 import { notFound, Refusal } from '../http/refusal';
 import { nextChangeNo } from '../sync/changeCounter';
 import { findPlans } from './read';
-
-/** Closes the plans that the report ticks off and opens its new ones. No conflict refuses it. */
-export async function applyReportToPlans(
-  trx: Transaction<Tables>,
-  orgId: string,
-  { id: reportId, facilityId, entries, plannedTasks }: SignedReport,
-): Promise<void> {
-  const doneIds = entries.flatMap(({ done, fromPlannedTaskId }) =>
-    done && fromPlannedTaskId ? [fromPlannedTaskId] : [],
-  );
-  if (doneIds.length === 0 && plannedTasks.length === 0) {
-    return;
-  }
-  const changeNo = await nextChangeNo(trx, orgId);
-  if (doneIds.length > 0) {
-    await trx
-      .updateTable('plannedTasks')
-      .set({ status: 'done', closedInReportId: reportId, changeNo })
-      .where(eb => eb.and({ orgId, facilityId }))
-      .where('id', 'in', doneIds)
-      // The first report to close a plan wins, and done beats cancelled.
-      .where('status', '<>', 'done')
-      .execute();
-  }
-  if (plannedTasks.length > 0) {
-    const origin = { orgId, facilityId, createdInReportId: reportId, changeNo };
-    await trx
-      .insertInto('plannedTasks')
-      .values(
-        plannedTasks.map((plan, sortOrder) => ({
-          ...plan,
-          ...origin,
-          sortOrder,
-        })),
-      )
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-  }
-}
 
 /** Reopens the plans that the report closed and removes those that it created. */
 export async function withdrawReportFromPlans(

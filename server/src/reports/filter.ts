@@ -12,6 +12,7 @@ import {
 import type { Database } from '../db/connect';
 import type { Tables } from '../db/tables';
 import { endOfDay, startOfDay } from './localTime';
+import { readRevision, type Revision } from './revision';
 import type { ReportRow } from './summary';
 
 type Reports<Row = object> = SelectQueryBuilder<Tables, 'reports', Row>;
@@ -55,18 +56,20 @@ export function byDate(
   );
 }
 
-export function readTotals(
+export async function readTotals(
   db: Database,
   orgId: string,
   filter: ReportFilter,
-): Promise<ReportTotals> {
-  return matchingReports(db, orgId, filter)
+): Promise<ReportTotals & Revision> {
+  const revision = await readRevision(db, orgId);
+  const totals = await matchingReports(db, orgId, filter)
     .select(({ fn, lit }) => [
       fn.countAll<number>().as('reports'),
       fn.coalesce(fn.sum<number>('tasksDone'), lit(0)).as('tasksDone'),
       fn.count<number>('facilityId').distinct().as('facilities'),
     ])
     .executeTakeFirstOrThrow();
+  return { ...totals, revision };
 }
 
 export async function readFilterChoices(

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/connect';
 import { byDate, matchingReports } from './filter';
 import { readCursor, writeCursor, type PageEnd } from './pageCursor';
+import { readRevision, type Revision } from './revision';
 import { sectionsInOrder } from './sections';
 import { toSummary, withNames, type NamedReports } from './summary';
 
@@ -14,14 +15,16 @@ export async function listReports(
   db: Database,
   orgId: string,
   query: ReportQuery,
-): Promise<ReportPage> {
+): Promise<ReportPage & Revision> {
   const after = query.cursor ? readCursor(query, query.cursor) : undefined;
   const page = query.sort === 'date' ? pageByDate : pageByName;
+  const revision = await readRevision(db, orgId);
   const rows = await page(db, orgId, query, after).execute();
   const last = rows.length > PAGE_SIZE && rows[PAGE_SIZE - 1];
   return {
     items: rows.slice(0, PAGE_SIZE).map(toSummary),
     nextCursor: last ? writeCursor(query, last) : null,
+    revision,
   };
 }
 

@@ -18,6 +18,7 @@ import { exportReports } from './export';
 import { readFilterChoices, readTotals } from './filter';
 import { listReports } from './list';
 import { knownTimeZone } from './localTime';
+import { readRevision, revisionSchema } from './revision';
 import { deleteReport, storeReport } from './store';
 
 // The largest valid report is about 2 MB, with every text at its limit and none of it ASCII.
@@ -26,7 +27,7 @@ const REPORT_BODY_LIMIT = 3 * 1024 * 1024;
 const tags = ['Reports'];
 const office = { access: 'admin', subscription: 'active' } as const;
 
-export const reportRoutes: Routes = async (app, { db, now }) => {
+export const reportRoutes: Routes = async (app, { db, pool, now }) => {
   app.post(
     '/reports',
     {
@@ -41,7 +42,7 @@ export const reportRoutes: Routes = async (app, { db, now }) => {
       },
     },
     async ({ caller, body }, reply) => {
-      await storeReport(db, caller, body, now());
+      await storeReport(pool, caller, body, now());
       return reply.status(201).send({ id: body.id });
     },
   );
@@ -59,7 +60,9 @@ export const reportRoutes: Routes = async (app, { db, now }) => {
         response: {
           200: {
             content: {
-              'application/json': { schema: reportPageSchema },
+              'application/json': {
+                schema: reportPageSchema.extend(revisionSchema.shape),
+              },
               'text/csv': { schema: z.instanceof(Readable) },
             },
           },
@@ -85,10 +88,23 @@ export const reportRoutes: Routes = async (app, { db, now }) => {
         summary: 'Total the reports that match a filter',
         tags,
         querystring: reportFilterSchema.check(knownTimeZone),
-        response: { 200: reportTotalsSchema },
+        response: { 200: reportTotalsSchema.extend(revisionSchema.shape) },
       },
     },
     ({ caller, query }) => readTotals(db, caller.orgId, query),
+  );
+
+  app.get(
+    '/reports/revision',
+    {
+      config: office,
+      schema: {
+        summary: 'Read a number that grows whenever the report list changes',
+        tags,
+        response: { 200: revisionSchema },
+      },
+    },
+    async ({ caller }) => ({ revision: await readRevision(db, caller.orgId) }),
   );
 
   app.get(

@@ -1,13 +1,10 @@
-import {
-  syncChangesSchema,
-  type SyncChanges,
-  type User,
-} from '@doorpost/domain';
+import { syncChangesSchema, type SyncChanges } from '@doorpost/domain';
 import { z } from 'zod';
 import type { Caller } from '../auth/sessions';
 import type { Database } from '../db/connect';
 import type { Routes } from '../http/routes';
 import { readOrganization } from '../users/organization';
+import { readUser } from '../users/users';
 import { NO_CHANGES, readChanges } from './changes';
 import { placeCursor, readSyncPoint, toCursor } from './cursor';
 
@@ -48,21 +45,4 @@ async function sync(
     organization: await readOrganization(db, orgId),
     ...changes,
   };
-}
-
-async function readUser(db: Database, id: string): Promise<User> {
-  const user = await db
-    .selectFrom('users')
-    .select([
-      'id',
-      'orgId',
-      'email',
-      'displayName',
-      'role',
-      'isOwner',
-      'active',
-    ])
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  return { ...user, email: user.email ?? '' };
 }

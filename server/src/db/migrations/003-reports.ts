@@ -16,6 +16,15 @@ export const reports = `
     primary key (org_id, report_id)
   );
 
+  -- For the revision of the report list. A row a user, so that colleagues never wait for each other.
+  create table upload_counts (
+    org_id uuid not null,
+    user_id uuid not null,
+    uploads bigint not null,
+    primary key (org_id, user_id),
+    foreign key (org_id, user_id) references users (org_id, id) on delete cascade
+  );
+
   create table reports (
     org_id uuid not null references organizations on delete cascade,
     id uuid not null,

@@ -15,6 +15,7 @@ export interface ReportTables {
   changeCounters: { orgId: string; changeNo: number };
   syncEpoch: { epoch: string };
   reportReceipts: PartOfReport;
+  uploadCounts: { orgId: string; userId: string; uploads: number };
   reports: {
     orgId: string;
     id: string;
