@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useAppSelector } from '../hooks/useStore';
 import { selectOrganization, selectUserName } from '../redux/account/selectors';
+import { initialsOf } from '../text/words';
 import { Avatar } from './Avatar';
 import { SignOutButton } from './SignOutButton';
 import { Header, Touchable } from './ui';
@@ -19,7 +20,7 @@ export const AccountHeader: FC = () => {
     <Header large title={`Hello, ${firstName}`} subtitle={organizationName}>
       <SignOutButton />
       <Touchable
-        aria-label="Account"
+        aria-label={`Account, ${initialsOf(name)}`}
         onPress={() => navigation.navigate('Account')}
       >
         <Avatar name={name} />

@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { initialsOf } from '../text/words';
 import { theme } from '../theme';
 import { Text } from './ui';
 
@@ -7,13 +8,6 @@ interface Props {
   name: string;
   /** Pale, for people in a list. */
   tinted?: boolean;
-}
-
-function initialsOf(name: string): string {
-  const [first = '', ...others] = name
-    .split(/\s+/)
-    .map(word => Array.from(word)[0]);
-  return `${first}${others.at(-1) ?? ''}`.toUpperCase();
 }
 
 export const Avatar: FC<Props> = ({ name, tinted }) => (

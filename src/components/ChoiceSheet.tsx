@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { foldText, searchFor } from '../text/search';
 import { theme } from '../theme';
@@ -67,7 +67,8 @@ function ChoiceList<Option extends Choice>({
         }
         renderItem={({ item }) => (
           <Touchable
-            accessibilityState={{ selected: item.id === chosenId }}
+            role="radio"
+            aria-checked={item.id === chosenId}
             onPress={() => onChoose(item)}
             style={styles.choice}
           >
@@ -87,21 +88,27 @@ function ChoiceList<Option extends Choice>({
   );
 }
 
+interface Props<Option> extends SheetProps, ListProps<Option> {
+  /** Stands in for the list while the choices are loading or could not be loaded. */
+  placeholder?: ReactNode;
+}
+
 /** Picks one of a list, with a search once the list is long. Choosing closes it. */
 export function ChoiceSheet<Option extends Choice>({
   visible,
   title,
   onClose,
   onChoose,
+  placeholder,
   ...list
-}: SheetProps & ListProps<Option>): ReactElement {
+}: Props<Option>): ReactElement {
   const choose = (choice: Option): void => {
     onChoose(choice);
     onClose();
   };
   return (
     <Sheet visible={visible} title={title} onClose={onClose}>
-      <ChoiceList {...list} onChoose={choose} />
+      {placeholder ?? <ChoiceList {...list} onChoose={choose} />}
     </Sheet>
   );
 }

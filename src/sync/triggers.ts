@@ -6,27 +6,10 @@ import type { RootState } from '../redux/rootReducer';
 import { selectToken } from '../redux/session/selectors';
 import type { AppStore } from '../redux/store';
 import type { Services } from '../services';
-import type { Clock } from '../services/clock';
 import type { NetworkMonitor } from '../services/network';
 import type { Pull } from './pull';
 import type { Sender } from './sender';
-
-type Stop = () => void;
-
-function onChange(
-  store: AppStore,
-  select: (state: RootState) => unknown,
-  react: () => void,
-): Stop {
-  let last = select(store.getState());
-  return store.subscribe(() => {
-    const current = select(store.getState());
-    if (current !== last) {
-      last = current;
-      react();
-    }
-  });
-}
+import { every, onChange, type Stop } from './watch';
 
 function onReconnect(network: NetworkMonitor, react: () => void): Stop {
   let last = network.status();
@@ -40,18 +23,6 @@ function onReconnect(network: NetworkMonitor, react: () => void): Stop {
       react();
     }
   });
-}
-
-function every(clock: Clock, interval: number, task: () => void): Stop {
-  let cancel: Stop;
-  const wait = (): void => {
-    cancel = clock.after(interval, () => {
-      task();
-      wait();
-    });
-  };
-  wait();
-  return () => cancel();
 }
 
 /** Everything that starts a sync or a send, apart from an upload and the user. */

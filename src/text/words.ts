@@ -24,6 +24,13 @@ export function formatAmount({
   return `${quantity} ${unit}`;
 }
 
+export function initialsOf(name: string): string {
+  const [first = '', ...others] = name
+    .split(/\s+/)
+    .map(word => Array.from(word)[0]);
+  return `${first}${others.at(-1) ?? ''}`.toUpperCase();
+}
+
 export function firstMessage(error: ZodError): string {
   return error.issues[0]?.message ?? error.message;
 }

@@ -16,7 +16,7 @@ export const Card: FC<Props> = ({ children, onPress, selected, style }) => {
   return onPress ? (
     <Touchable
       onPress={() => onPress()}
-      accessibilityState={{ selected }}
+      accessibilityHint={selected ? 'Open beside the list' : undefined}
       style={look}
     >
       {children}

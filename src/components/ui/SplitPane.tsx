@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   list: {
     width: '40%',
-    minWidth: 380,
+    minWidth: 412,
     maxWidth: 480,
     paddingLeft: theme.spacing.sm,
   },

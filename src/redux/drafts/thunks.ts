@@ -15,7 +15,7 @@ import {
 } from './slice';
 
 // A permission prompt can stay open for long. A later fix no longer shows where the tag was read.
-const POSITION_WINDOW = 2 * MINUTE;
+export const POSITION_WINDOW = 2 * MINUTE;
 
 /** Runs in the background: having no position never blocks or delays a report. */
 const capturePosition =

@@ -10,10 +10,7 @@ import { theme } from '../../../theme';
 export const ScanHero: FC = () => {
   const navigation = useNavigation();
   return (
-    <Touchable
-      aria-label="Scan facility tag"
-      onPress={() => navigation.navigate('Scan')}
-    >
+    <Touchable onPress={() => navigation.navigate('Scan')}>
       <HeroCard style={styles.hero}>
         <View style={styles.tile}>
           <Nfc color={theme.colors.primary} size={30} />
