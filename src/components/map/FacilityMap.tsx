@@ -1,6 +1,7 @@
 import type { Coordinates } from '@doorpost/domain';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { formatCoordinates } from '../../text/coordinates';
 import { theme } from '../../theme';
 import { StreetMap } from './StreetMap';
 import { showsStreets, streetViewport } from './streetView';
@@ -36,20 +37,19 @@ const BestMap = memo(
 
 /** A pin on the street map, or on the overview of the world where there are no streets to show. */
 export function FacilityMap({ center, accuracy, style }: Props): ReactElement {
-  const { latitude, longitude } = center;
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   return (
     <View
       accessible
       role="img"
-      aria-label={`Map with a pin at ${latitude.toFixed(5)}, ${longitude.toFixed(5)}`}
+      aria-label={`Map with a pin at ${formatCoordinates(center)}`}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={[styles.map, style]}
     >
       {size.width > 0 && size.height > 0 && (
         <BestMap
-          latitude={latitude}
-          longitude={longitude}
+          latitude={center.latitude}
+          longitude={center.longitude}
           accuracy={accuracy}
           width={size.width}
           height={size.height}

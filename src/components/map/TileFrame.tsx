@@ -8,7 +8,7 @@ interface Props {
 }
 
 // Tiles that only touch would show a hairline between them.
-const OVERLAP = 1;
+const OVERLAP = 2;
 
 /** Draws its children in a tile's own units, and hides what reaches past the tile. */
 export function TileFrame({ slot, children }: Props): ReactElement {
@@ -19,8 +19,8 @@ export function TileFrame({ slot, children }: Props): ReactElement {
       <Defs>
         <ClipPath id={id}>
           <Rect
-            x={left}
-            y={top}
+            x={Math.floor(left)}
+            y={Math.floor(top)}
             width={size + OVERLAP}
             height={size + OVERLAP}
           />
