@@ -2,10 +2,12 @@ import type { Facility, TagHolder } from '@doorpost/domain';
 import type { Site } from '../../types/draft';
 import type { QueuedFacility } from '../../types/queue';
 import { selectSiteOf } from '../catalog/selectors';
+import { isEmptyDraft } from '../drafts/draftWork';
 import { selectDraftsAt } from '../drafts/selectors';
 import { draftMoved } from '../drafts/slice';
 import { deleteDraft } from '../drafts/thunks';
-import { selectUserId } from '../session/selectors';
+import type { RootState } from '../rootReducer';
+import { selectHasUnreadableWork, selectUserId } from '../session/selectors';
 import type { Thunk } from '../thunk';
 import { FRESH_DELIVERY } from './backoff';
 import { selectQueuedReportsAt } from './selectors';
@@ -61,11 +63,19 @@ export const correctFacility =
     await dispatch(storeItem({ ...item, ...FRESH_DELIVERY, facility }));
   };
 
-/** Also deletes its draft. Does nothing while a signed report waits on the facility. */
+/** No signed report waits on the facility, not even one that storage could not read. */
+export const selectIsDiscardable = (
+  state: RootState,
+  facilityId: string,
+): boolean =>
+  selectQueuedReportsAt(state, facilityId).length === 0 &&
+  !selectHasUnreadableWork(state);
+
+/** Also deletes its draft. Does nothing unless the facility is discardable. */
 export const discardFacility =
   (item: QueuedFacility): Thunk<Promise<void>> =>
   async (dispatch, getState, { work }) => {
-    if (selectQueuedReportsAt(getState(), item.id).length > 0) {
+    if (!selectIsDiscardable(getState(), item.id)) {
       return;
     }
     for (const draft of selectDraftsAt(getState(), item.id)) {
@@ -75,10 +85,22 @@ export const discardFacility =
     dispatch(facilityWithdrawn(item.id));
   };
 
+/** A move can leave a facility with two drafts. Both stay only if both hold work. */
+const dropSpareDraft =
+  (facilityId: string): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const drafts = selectDraftsAt(getState(), facilityId);
+    const empty = drafts.find(isEmptyDraft);
+    if (empty && drafts.length > 1) {
+      await dispatch(deleteDraft(empty.id));
+    }
+  };
+
 /** A colleague registered the same tag first, so the waiting work goes to their facility. */
 export const yieldToTagHolder =
   (item: QueuedFacility, holder: TagHolder): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
     await dispatch(moveWork(item.id, selectSiteOf(getState(), holder)));
+    await dispatch(dropSpareDraft(holder.id));
     await dispatch(discardFacility(item));
   };

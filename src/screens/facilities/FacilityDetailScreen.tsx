@@ -1,0 +1,32 @@
+import type { FC } from 'react';
+import { Screen } from '../../components/ui';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../types/routes';
+import { FacilityDetail } from './components/FacilityDetail';
+import { FacilityGone } from './components/FacilityGone';
+import { selectFacility } from './selectors';
+
+export const FacilityDetailScreen: FC<ScreenProps<'FacilityDetail'>> = ({
+  navigation,
+  route,
+}) => {
+  const facility = useAppSelector(state =>
+    selectFacility(state, route.params.facilityId),
+  );
+
+  // A slow deletion can end after the user has left.
+  const leave = (): void => {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+
+  if (!facility) {
+    return <FacilityGone />;
+  }
+  return (
+    <Screen>
+      <FacilityDetail facility={facility} onBack={leave} />
+    </Screen>
+  );
+};

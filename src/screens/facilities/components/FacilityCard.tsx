@@ -1,0 +1,65 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo, type FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Divider, Pill, Row, Text } from '../../../components/ui';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectQueueItem } from '../../../redux/queue/selectors';
+import { theme } from '../../../theme';
+import type { ListedFacility } from '../facilityList';
+import { selectOpenPlansAt } from '../selectors';
+
+const StatusPill: FC<{ facilityId: string }> = ({ facilityId }) => {
+  const delivery = useAppSelector(
+    state => selectQueueItem(state, facilityId)?.status,
+  );
+  const planned = useAppSelector(
+    state => selectOpenPlansAt(state, facilityId).length,
+  );
+
+  if (delivery === 'queued') {
+    return <Pill icon={Clock} tone="waiting" text="Queued" />;
+  }
+  if (delivery === 'failed') {
+    return <Pill icon={TriangleAlert} tone="failed" text="Failed" />;
+  }
+  return (
+    planned > 0 && (
+      <Pill icon={CalendarClock} tone="primary" text={`${planned} planned`} />
+    )
+  );
+};
+
+interface Props {
+  facility: ListedFacility;
+  selected: boolean;
+  onOpen(facilityId: string): void;
+}
+
+export const FacilityCard = memo<Props>(({ facility, selected, onOpen }) => (
+  <Card selected={selected} onPress={() => onOpen(facility.id)}>
+    <Row
+      heading
+      title={facility.name}
+      detail={facility.customerName}
+      trailing={<StatusPill facilityId={facility.id} />}
+    />
+    <Divider />
+    <View style={styles.address}>
+      <MapPin color={theme.colors.primary} size={16} />
+      <Text
+        variant="value"
+        color={facility.address ? 'text' : 'textSecondary'}
+        style={theme.layout.fill}
+      >
+        {facility.address || 'No address'}
+      </Text>
+    </View>
+  </Card>
+));
+
+const styles = StyleSheet.create({
+  address: { ...theme.layout.row, gap: theme.spacing.sm },
+});

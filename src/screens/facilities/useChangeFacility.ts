@@ -1,0 +1,20 @@
+import type { FacilityChange } from '@doorpost/domain';
+import { useChangeFacilityMutation } from '../../api/facilities';
+import { toFailure } from '../../api/serverApi';
+import { useRuntime } from '../../hooks/useRuntime';
+
+/** Gives a message if the change failed. */
+type ChangeFacility = (change: FacilityChange) => Promise<string | undefined>;
+
+export function useChangeFacility(id: string): ChangeFacility {
+  const { pull } = useRuntime();
+  const [changeFacility] = useChangeFacilityMutation();
+
+  return async change => {
+    const { error } = await changeFacility({ ...change, id });
+    if (error) {
+      return toFailure(error).message;
+    }
+    await pull();
+  };
+}
