@@ -1,0 +1,142 @@
+import { SECOND } from '@doorpost/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { see, signAndSubmit, tap, untilReportsArrive } from '../support';
+import { anEditorWithATick, BULBS } from './editorSteps';
+
+async function aReportSubmittedOffline() {
+  const opened = await anEditorWithATick();
+  await opened.phone.goOffline();
+  await signAndSubmit();
+  return opened;
+}
+
+async function aRefusedReport() {
+  const opened = await anEditorWithATick();
+  opened.phone.link.answer('POST /reports', 422, {
+    code: 'refused',
+    message: 'Not this one.',
+  });
+  await signAndSubmit();
+  await see('Failed');
+  return opened;
+}
+
+describe('a report submitted offline', () => {
+  test('is queued and counted, and synced after reconnecting', async () => {
+    const { org, phone } = await aReportSubmittedOffline();
+    await see('Queued');
+    await see('1 unsent');
+
+    await phone.goOnline();
+
+    await see('Synced');
+    expect(screen.getByText('0 unsent')).toBeVisible();
+    await untilReportsArrive(org);
+  });
+
+  test('is still sent after a restart', async () => {
+    const { org, phone } = await aReportSubmittedOffline();
+    await phone.restart();
+    await see('1 unsent');
+
+    await phone.goOnline();
+
+    expect(await screen.findByText('0 unsent')).toBeVisible();
+    await untilReportsArrive(org);
+  });
+
+  test('comes with a calm notice, not an error', async () => {
+    await aReportSubmittedOffline();
+
+    await see(/You are offline/);
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('can be read, but not changed', async () => {
+    await aReportSubmittedOffline();
+
+    await tap('Linden Court');
+
+    await see(BULBS);
+    expect(screen.getByLabelText('Signature of Jonas Weller')).toBeVisible();
+    expect(screen.getAllByRole('button')).toEqual([
+      screen.getByLabelText('Back'),
+    ]);
+  });
+
+  test('is named in the warning at sign-out', async () => {
+    await aReportSubmittedOffline();
+
+    await tap('Sign out');
+
+    expect(await screen.findByText(/You have 1 unsent item/)).toBeVisible();
+  });
+
+  test('arrives when its author is reactivated and signs in again', async () => {
+    const { org, phone } = await aReportSubmittedOffline();
+    const setActive = active =>
+      org.owner.api.patch(`/users/${org.caretaker.id}`, { active });
+    await setActive(false);
+    await phone.goOnline();
+    await see(/You have been signed out/);
+
+    await setActive(true);
+    await phone.signIn(org.caretaker);
+
+    expect(await untilReportsArrive(org)).toMatchObject([
+      { userName: 'Mara Keller' },
+    ]);
+  });
+});
+
+test('a report that got no answer shows the reason and counts down to its next try', async () => {
+  const { phone } = await anEditorWithATick();
+  phone.link.drop('POST /reports');
+  await signAndSubmit();
+  await see(/The server did not answer/);
+
+  await phone.passTime(4 * SECOND);
+
+  expect(await screen.findByText(/next try in 6 s/)).toBeVisible();
+});
+
+test('a failed report shows the server’s reason', async () => {
+  await aRefusedReport();
+
+  expect(
+    screen.getByText('Not this one. The report is safe on this phone.'),
+  ).toBeVisible();
+});
+
+test('Retry sends a failed report', async () => {
+  const { org, phone } = await aRefusedReport();
+  phone.link.restore();
+
+  await tap('Retry');
+
+  expect(await untilReportsArrive(org)).toHaveLength(1);
+});
+
+test('"Retry all" sends every failed report', async () => {
+  const { org, phone } = await aRefusedReport();
+  await phone.scan(org.facility);
+  await tap(BULBS);
+  await signAndSubmit();
+  await see('Retry all');
+  phone.link.restore();
+
+  await tap('Retry all');
+
+  expect(await untilReportsArrive(org, 2)).toHaveLength(2);
+});
+
+test('pulling Home down syncs', async () => {
+  const { org } = await anEditorWithATick();
+  await tap('Back');
+  await org.owner.api.patch(`/users/${org.caretaker.id}`, { role: 'admin' });
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByRole('tab', { name: 'Reports' })).toBeVisible();
+});
