@@ -19,7 +19,7 @@ export function useTagReadStatus(draftId: string): TagReadStatus {
   const valid = isTagReadValid(tagReadAt, new Date(now).toISOString());
   const validity = valid
     ? `valid until ${formatMomentInline(tagReadValidUntil(tagReadAt), now)}`
-    : 'expired, scan again to submit';
+    : 'expired, scan again';
   return {
     valid,
     text: joinDetails(

@@ -3,6 +3,7 @@ import { map } from './map';
 const colors = {
   primary: '#075E9B',
   primaryTint: '#E3F1FC',
+  primaryTintLine: '#CBE3F7',
   primaryLine: '#9CCDF2',
   text: '#17202A',
   textSecondary: '#55606E',

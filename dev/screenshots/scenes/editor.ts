@@ -12,7 +12,7 @@ async function tickTasks(phone: BrowserPhone): Promise<void> {
     'Comment on Replace stairwell bulbs',
     'Second and third floor',
   );
-  await phone.page.keyboard.press('Tab');
+
   await phone.tap('Test emergency lighting');
 }
 

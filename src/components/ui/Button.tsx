@@ -20,7 +20,11 @@ const LOOKS = {
   },
   tinted: {
     text: 'primary',
-    box: { backgroundColor: theme.colors.primaryTint },
+    box: {
+      backgroundColor: theme.colors.primaryTint,
+      borderWidth: 1,
+      borderColor: theme.colors.primaryTintLine,
+    },
   },
   plain: { text: 'primary', box: {} },
   danger: { text: 'onPrimary', box: { backgroundColor: theme.colors.danger } },

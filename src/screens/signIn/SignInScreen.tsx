@@ -40,7 +40,7 @@ export const SignInScreen: FC = () => {
       >
         <Header
           title="Check your e-mail"
-          subtitle={sent.email}
+          subtitle="Sign in to Doorpost"
           onBack={changeAddress}
         />
         <CodeStep

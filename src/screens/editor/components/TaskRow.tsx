@@ -63,7 +63,7 @@ export const TaskRow = memo<Props>(({ draftId, task, note, last }) => {
               />
             )}
           </View>
-          <View style={theme.layout.fill}>
+          <View style={styles.words}>
             <View style={styles.title}>
               <Text variant="strong" style={theme.layout.shrink}>
                 {task.title}
@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: theme.spacing.md,
     minHeight: theme.size.mainTarget,
-    paddingVertical: theme.spacing.sm,
+    paddingVertical: 10,
   },
   box: {
     ...theme.layout.center,
@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
     borderColor: theme.colors.primary,
     backgroundColor: theme.colors.primary,
   },
+  words: { flex: 1, gap: 2 },
   title: {
     ...theme.layout.row,
     flexWrap: 'wrap',

@@ -1,8 +1,17 @@
 import { SECOND } from '@doorpost/domain';
 import { useFocusEffect } from '@react-navigation/native';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useCallback, type FC } from 'react';
 import { BackHandler } from 'react-native';
-import { Body, Button, Card, Field } from '../../../components/ui';
+import {
+  Body,
+  Button,
+  Card,
+  Divider,
+  Field,
+  IconTile,
+  Row,
+} from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { formatDuration } from '../../../text/time';
 import type { SentCode } from '../useSignIn';
@@ -46,6 +55,12 @@ export const CodeStep: FC<Props> = ({
   return (
     <Body>
       <Card>
+        <Row
+          leading={<IconTile icon={MailCheck} />}
+          title="Your code is on its way to"
+          detail={sent.email}
+        />
+        <Divider />
         <Field
           label="Sign-in code"
           hint="It is valid for 10 minutes. If it does not arrive, look in your spam folder."

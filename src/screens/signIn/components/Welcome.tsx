@@ -1,9 +1,18 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Nfc from 'lucide-react-native/icons/nfc';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '../../../components/HeroCard';
 import { Text } from '../../../components/ui';
 import { theme } from '../../../theme';
 import { DoorpostMark } from './DoorpostMark';
+
+const STEPS = [
+  { StepIcon: Nfc, text: 'Read the tag at the door' },
+  { StepIcon: ListChecks, text: 'Tick off the work' },
+  { StepIcon: PenLine, text: 'Get it signed, even offline' },
+];
 
 export const Welcome: FC = () => (
   <HeroCard style={styles.hero}>
@@ -12,10 +21,14 @@ export const Welcome: FC = () => (
       <Text variant="brand" role="heading" color="onPrimary">
         Doorpost
       </Text>
-      <Text color="onPrimary">
-        Read the tag, tick off the work and get it signed, with or without a
-        signal.
-      </Text>
+      {STEPS.map(({ StepIcon, text }) => (
+        <View key={text} style={styles.step}>
+          <StepIcon color={theme.colors.onPrimary} size={20} />
+          <Text variant="strong" color="onPrimary" style={theme.layout.fill}>
+            {text}
+          </Text>
+        </View>
+      ))}
     </View>
   </HeroCard>
 );
@@ -23,9 +36,11 @@ export const Welcome: FC = () => (
 const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
+    gap: theme.spacing.sm,
     maxHeight: 520,
     marginTop: theme.spacing.sm,
     padding: theme.spacing.xl,
   },
-  words: { gap: theme.spacing.xs, maxWidth: 320 },
+  words: { gap: theme.spacing.sm },
+  step: { ...theme.layout.row, gap: theme.spacing.md },
 });
