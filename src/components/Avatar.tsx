@@ -6,7 +6,7 @@ import { Text } from './ui';
 
 interface Props {
   name: string;
-  /** Pale, for people in a list. */
+  /** Pale, for someone in the background. */
   tinted?: boolean;
 }
 
