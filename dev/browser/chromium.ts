@@ -19,6 +19,11 @@ export async function launchChromium(): Promise<Browser> {
       'Cannot find Chromium. Put it on PATH, or set CHROMIUM_PATH.',
     );
   }
-  // Playwright would exit on Ctrl-C before the database is dropped.
-  return chromium.launch({ executablePath, handleSIGINT: false });
+  return chromium.launch({
+    executablePath,
+    // Plain software drawing costs less than an emulated graphics card.
+    args: ['--disable-gpu'],
+    // Playwright would exit on Ctrl-C before the database is dropped.
+    handleSIGINT: false,
+  });
 }

@@ -12,7 +12,8 @@ import { createFakeSecrets } from '../standIns/secrets';
 import { BrowserPhone } from './BrowserPhone';
 import { launchChromium } from './chromium';
 
-const LAPTOP = { width: 1440, height: 900 };
+// Tall enough for the phone at full size, since Playwright misses its target in a scaled frame.
+const DESKTOP = { width: 1440, height: 1000 };
 
 export interface Rig {
   backend: BackendUrls;
@@ -36,19 +37,20 @@ export async function startRig(
   const browser = await keep(launchChromium());
   const backend = await keep(startThrowawayBackend({ demo: true }));
   const preview = await keep(serveBuiltPreview(backend));
+  const tabs = await browser.newContext({
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE || 1),
+    locale: 'en-GB',
+    reducedMotion: 'reduce',
+  });
+  tabs.setDefaultTimeout(patience);
 
   async function open(
     path: string,
     viewport: ScreenSize,
     stored: [string, string][] = [],
   ): Promise<Page> {
-    const page = await browser.newPage({
-      viewport,
-      deviceScaleFactor: 2,
-      locale: 'en-GB',
-      reducedMotion: 'reduce',
-    });
-    page.setDefaultTimeout(patience);
+    const page = await tabs.newPage();
+    await page.setViewportSize(viewport);
     await page.addInitScript(entries => {
       if (sessionStorage.length === 0) {
         entries.forEach(([key, value]) => sessionStorage.setItem(key, value));
@@ -68,6 +70,6 @@ export async function startRig(
       ]);
       return new BrowserPhone(page);
     },
-    openPreview: () => open('/', LAPTOP),
+    openPreview: () => open('/', DESKTOP),
   };
 }

@@ -16,7 +16,7 @@ void runCommand(async keep => {
     throw new SettingsError(`No scene’s name matches ${filter}.`);
   }
 
-  const rig = await startRig(keep, 15 * SECOND);
+  const rig = await startRig(keep, 30 * SECOND);
   const cast = await assembleCast(rig.backend);
   for (const shot of shots) {
     const file = `${shot.name}.png`;

@@ -55,6 +55,11 @@ textarea {
   outline: none;
 }
 
+/* The app draws its own arrow. */
+select {
+  appearance: none;
+}
+
 input[type='date'] {
   min-height: 44px;
   padding: 0 12px;
