@@ -58,6 +58,6 @@ export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
   await createDatabase(name);
   return {
     url: urlOfDatabase(name),
-    drop: () => administer(`drop database ${name} with (force)`),
+    drop: () => administer(`drop database if exists ${name} with (force)`),
   };
 }
