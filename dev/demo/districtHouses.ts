@@ -6,7 +6,7 @@ interface Plot {
   door: Spot;
 }
 
-export interface House extends Plot {
+interface House extends Plot {
   street: string;
   number: number;
 }

@@ -17,9 +17,9 @@ export interface Bounds {
 
 type Segment = [MapPoint, MapPoint];
 
-export const METRES_PER_DEGREE = (EARTH_RADIUS_METRES * Math.PI) / 180;
+const METRES_PER_DEGREE = (EARTH_RADIUS_METRES * Math.PI) / 180;
 
-export function metresPerDegreeEast(latitude: number): number {
+function metresPerDegreeEast(latitude: number): number {
   return METRES_PER_DEGREE * Math.cos((latitude * Math.PI) / 180);
 }
 

@@ -2,7 +2,7 @@ import type { MapPoint } from '@doorpost/domain';
 import { joinLines, leadsInto } from './joinLines';
 
 /** A square, from `min` to `max` on both axes. */
-export interface Frame {
+interface Frame {
   min: number;
   max: number;
 }
