@@ -37,7 +37,8 @@ export async function startServer({
       { db, pool, now, ...services },
       { logger, trustProxy },
     );
-    const url = await app.listen({ host, port }).catch((error: Error) => {
+    const url = await app.listen({ host, port }).catch(async (error: Error) => {
+      await app.close();
       throw new SettingsError(
         `Cannot listen (${error.message}). Set HOST and PORT to a free address.`,
       );

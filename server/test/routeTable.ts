@@ -87,6 +87,7 @@ export const ROUTES = {
   'GET /reports': { for: 'admin', query: reportFilter },
   'GET /reports/totals': { for: 'admin', query: reportFilter },
   'GET /reports/filters': { for: 'admin' },
+  'GET /reports/revision': { for: 'admin' },
   'GET /reports/:id': { for: 'admin', id: 'report' },
   'DELETE /reports/:id': { for: 'admin', id: 'report' },
   'PATCH /planned-tasks/:id': { for: 'admin', id: 'plan', body: cancellation },

@@ -1,4 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
 import { HOUR } from '@doorpost/domain';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../db/connect';
@@ -20,7 +19,7 @@ export function cleanUpHourly(
 ): void {
   const run = (): Promise<void> =>
     cleanUp(db, now()).catch(error => app.log.warn(error));
-  const timer = setInterval(run, HOUR).unref();
+  const timer = setInterval(run, HOUR);
   app.addHook('onReady', run);
   app.addHook('onClose', async () => clearInterval(timer));
 }
