@@ -1,8 +1,10 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Building from 'lucide-react-native/icons/building-complex';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState, type FC } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { LegalLinks } from '../../components/LegalLinks';
 import { SignOutSheet } from '../../components/SignOutSheet';
@@ -11,7 +13,6 @@ import {
   Button,
   Card,
   Divider,
-  Fact,
   Header,
   IconTile,
   Row,
@@ -56,13 +57,16 @@ export const AccountScreen: FC<ScreenProps<'Account'>> = ({ navigation }) => {
             detail={user.email}
           />
           <Divider />
-          <View style={styles.facts}>
-            <Fact label="Organization" value={organization.name} />
-            <Fact
-              label="Role"
-              value={user.isOwner ? 'Account owner' : ROLE_NAMES[user.role]}
-            />
-          </View>
+          <Row
+            leading={<IconTile icon={Building} />}
+            title={organization.name}
+            detail="Organization"
+          />
+          <Row
+            leading={<IconTile icon={BadgeCheck} />}
+            title={user.isOwner ? 'Account owner' : ROLE_NAMES[user.role]}
+            detail="Role"
+          />
         </Card>
         <SubscriptionCard organization={organization} isOwner={user.isOwner} />
         <Card onPress={() => navigation.navigate('DeleteAccount')}>
@@ -85,7 +89,3 @@ export const AccountScreen: FC<ScreenProps<'Account'>> = ({ navigation }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', gap: theme.spacing.md },
-});

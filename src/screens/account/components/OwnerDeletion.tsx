@@ -64,8 +64,8 @@ export const OwnerDeletion: FC<Props> = ({ organizationName }) => {
       <Card>
         <Row
           leading={<IconTile icon={CreditCard} tone="waiting" />}
-          title="This cancels no subscription"
-          detail="If you have one, cancel it in the store, or you will go on paying."
+          title="Cancel your subscription too"
+          detail="The store goes on charging for it until you cancel it there."
         />
         <ManageSubscriptionButton />
       </Card>

@@ -3,14 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '../../../components/HeroCard';
 import { Text } from '../../../components/ui';
 import { theme } from '../../../theme';
+import { DoorpostMark } from '../../signIn/components/DoorpostMark';
 import { formatPeriod } from '../planText';
 import type { PlanAnswer } from '../usePlan';
 
 export const PlanHero: FC<PlanAnswer> = ({ plan, failed }) => (
   <HeroCard style={styles.hero}>
-    <Text variant="title" role="heading" color="onPrimary">
-      {plan?.title ?? 'Doorpost subscription'}
-    </Text>
+    <View style={styles.top}>
+      <View style={theme.layout.fill}>
+        <Text variant="title" role="heading" color="onPrimary">
+          {plan?.title ?? 'Doorpost'}
+        </Text>
+        <Text color="onPrimary">
+          One subscription opens the app for all of you.
+        </Text>
+      </View>
+      <DoorpostMark />
+    </View>
     {plan ? (
       <View>
         <View accessible style={styles.price}>
@@ -21,7 +30,7 @@ export const PlanHero: FC<PlanAnswer> = ({ plan, failed }) => (
             {formatPeriod(plan.period)}
           </Text>
         </View>
-        <Text color="onPrimary">For your whole organization</Text>
+        <Text color="onPrimary">Renews until you cancel</Text>
       </View>
     ) : (
       <Text color="onPrimary">
@@ -34,7 +43,8 @@ export const PlanHero: FC<PlanAnswer> = ({ plan, failed }) => (
 );
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, minHeight: 160, maxHeight: 320 },
+  hero: { flexGrow: 1, maxHeight: 280 },
+  top: { flexDirection: 'row', gap: theme.spacing.sm },
   price: {
     flexDirection: 'row',
     flexWrap: 'wrap',
