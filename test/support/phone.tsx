@@ -11,9 +11,17 @@ import { codeMailedTo } from './backend';
 import { openLink } from './link';
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+const MOST_KEYS_IN_A_SLICE = 30;
 const links = [];
 
 afterEach(() => links.splice(0).forEach(link => link.close()));
+
+/** redux-persist stages one key of a slice on each timer tick, and writes after the last. */
+async function untilCacheIsWritten() {
+  for (let tick = 0; tick < MOST_KEYS_IN_A_SLICE; tick++) {
+    await new Promise(resolve => setTimeout(resolve));
+  }
+}
 
 /** A phone at Linden Court's door, with every stand-in as a property. The app is not running yet. */
 export async function aPhone({
@@ -53,7 +61,10 @@ export async function aPhone({
         </SafeAreaProvider>,
       );
     },
-    quit: () => screen.unmountAsync(),
+    async quit() {
+      await screen.unmountAsync();
+      await untilCacheIsWritten();
+    },
     async restart() {
       await phone.quit();
       phone.launch();

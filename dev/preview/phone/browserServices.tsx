@@ -12,8 +12,12 @@ export const canvasCapture: SignatureCapture = {
     if (!(pad instanceof HTMLElement)) {
       throw new Error('The signature pad is not on the page.');
     }
+    const { width, height } = pad.getBoundingClientRect();
     const canvas = await html2canvas(pad, {
-      scale: SIGNATURE_SIZE.width / pad.offsetWidth,
+      // Rounded up, as html2canvas would, the image gets an edge beyond the paper.
+      width: Math.floor(width),
+      height: Math.floor(height),
+      scale: SIGNATURE_SIZE.width / width,
       // As on a phone, the pad has to bring its own background.
       backgroundColor: null,
       logging: false,
