@@ -20,7 +20,9 @@ const HEIGHT = theme.size.target - 2 * SLOP;
 export const FilterChip: FC<Props> = ({ label, value, onPress, onClear }) => (
   <View style={[styles.chip, value ? styles.chosen : null]}>
     <Touchable
-      aria-label={value ? `${label}: ${value}` : label}
+      aria-label={
+        value ? `${label}: ${value}` : `Filter by ${label.toLowerCase()}`
+      }
       hitSlop={SLOP}
       onPress={() => onPress()}
       style={styles.opener}

@@ -1,6 +1,7 @@
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
@@ -54,13 +55,16 @@ export function withLastDay({ from }: DayRange, to: string): DayRange {
   return { from: from > to ? to : from, to };
 }
 
-/** "7 Jan 2027", "4 Jan – 10 Jan 2027" or "28 Dec 2026 – 3 Jan 2027". */
+/** "7 Jan 2027", "4–10 Jan 2027" or "28 Dec 2026 – 3 Jan 2027". */
 export function formatDays({ from, to }: DayRange): string {
   // Unlike `new Date`, parseISO reads a bare day as local time.
   const first = parseISO(from).getTime();
   const last = parseISO(to).getTime();
-  return from === to
-    ? formatDate(last)
+  if (from === to) {
+    return formatDate(last);
+  }
+  return isSameMonth(first, last)
+    ? `${format(first, 'd')}–${formatDate(last)}`
     : `${formatDay(first, last)} – ${formatDate(last)}`;
 }
 

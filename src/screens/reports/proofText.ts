@@ -4,18 +4,11 @@ import {
   type Presence,
   type ReportDetail,
 } from '@doorpost/domain';
+import { formatDistance, formatKilometres } from '../../text/distance';
 import { formatDuration } from '../../text/time';
 
 const between = (earlier: string, later: string): number =>
   Date.parse(later) - Date.parse(earlier);
-
-function formatKilometres(metres: number): string {
-  return `${(metres / 1000).toFixed(metres < 10_000 ? 1 : 0)} km`;
-}
-
-function formatLength(metres: number): string {
-  return metres < 1000 ? `${Math.round(metres)} m` : formatKilometres(metres);
-}
 
 export function describeVerdict({ verdict, distance }: Presence): string {
   if (verdict === 'away' && distance !== null) {
@@ -34,9 +27,9 @@ export function describePosition({
       detail: 'The tag read stands without one',
     };
   }
-  const accuracy = formatLength(deviceAccuracy);
+  const accuracy = formatDistance(deviceAccuracy);
   return {
-    title: `${formatLength(distance)} from the facility`,
+    title: `${formatDistance(distance)} from the facility`,
     detail:
       verdict === 'noPosition'
         ? `Accurate only to ${accuracy}, too rough to judge`

@@ -42,10 +42,10 @@ export function useLiveReports({
     if (revision === null) {
       return;
     }
-    if (revision !== pages?.[0]?.revision) {
+    if (!list.isFetching && revision !== pages?.[0]?.revision) {
       void list.refetch();
     }
-    if (revision !== totals.currentData?.revision) {
+    if (!totals.isFetching && revision !== totals.currentData?.revision) {
       void totals.refetch();
     }
   });

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { fetchRevision } from '../../api/reports';
 import { useRuntime } from '../../hooks/useRuntime';
+import { every } from '../../sync/watch';
 
 // A new report should show within 5 s. This leaves 3 s for loading a long list again.
 const POLL_INTERVAL = 2 * SECOND;
@@ -25,18 +26,17 @@ export function useRevisionPolling(
       return;
     }
     let watching = true;
-    let cancelNext: () => void;
     const poll = async (): Promise<void> => {
-      cancelNext = clock.after(POLL_INTERVAL, poll);
       const revision = await fetchRevision(client);
       if (watching) {
         onAnswer(revision);
       }
     };
     void poll();
+    const stop = every(clock, POLL_INTERVAL, poll);
     return () => {
       watching = false;
-      cancelNext();
+      stop();
     };
   }, [client, clock, isFocused, isActive]);
 }

@@ -3,6 +3,7 @@ import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FacilityMap } from '../../../components/map/FacilityMap';
 import { Card, Row } from '../../../components/ui';
+import { formatCoordinates } from '../../../text/coordinates';
 import { theme } from '../../../theme';
 
 interface Props {
@@ -32,7 +33,7 @@ export const PositionCard: FC<Props> = ({ report }) => {
       <View style={styles.caption}>
         <Row
           title={fix ? 'Where the phone was' : 'Where the facility is'}
-          detail={`${pin.latitude.toFixed(5)}, ${pin.longitude.toFixed(5)}`}
+          detail={formatCoordinates(pin)}
         />
       </View>
     </Card>

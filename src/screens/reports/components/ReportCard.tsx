@@ -1,10 +1,9 @@
 import type { ReportSummary } from '@doorpost/domain';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FactRow } from '../../../components/FactRow';
 import { Card, Divider, Fact, Row } from '../../../components/ui';
 import { formatMoment } from '../../../text/time';
 import { countOf } from '../../../text/words';
-import { theme } from '../../../theme';
 import { VerdictPill } from './VerdictPill';
 
 interface Props {
@@ -30,14 +29,10 @@ export const ReportCard = memo<Props>(({ report, today, selected, onOpen }) => (
       trailing={<VerdictPill presence={report.presence} />}
     />
     <Divider />
-    <View style={styles.facts}>
+    <FactRow>
       <Fact label="Caretaker" value={report.userName} />
       <Fact label="Submitted" value={formatMoment(report.submittedAt, today)} />
       <Fact label="Work" value={describeWork(report)} />
-    </View>
+    </FactRow>
   </Card>
 ));
-
-const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', gap: theme.spacing.md },
-});

@@ -1,13 +1,9 @@
-import type { ReportDetail, ReportSummary } from '@doorpost/domain';
+import type { ReportSummary } from '@doorpost/domain';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { FC } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useReportQuery } from '../../../api/reports';
 import { toFailure } from '../../../api/serverApi';
 import { LoadFailure } from '../../../components/LoadFailure';
-import { NextVisitCard } from '../../../components/report/NextVisitCard';
-import { SignatureCard } from '../../../components/report/SignatureCard';
-import { WorkCard } from '../../../components/report/WorkCard';
 import {
   Body,
   CardPlaceholders,
@@ -16,36 +12,9 @@ import {
 } from '../../../components/ui';
 import { formatDate } from '../../../text/time';
 import { joinDetails } from '../../../text/words';
-import { theme } from '../../../theme';
 import type { ApiFailure } from '../../../types/apiFailure';
 import { DeleteReportButton } from './DeleteReportButton';
-import { DetailsCard } from './DetailsCard';
-import { PositionCard } from './PositionCard';
-import { ProofCard } from './ProofCard';
-
-interface CardsProps {
-  report: ReportDetail;
-  twoColumns?: boolean;
-}
-
-const Cards: FC<CardsProps> = ({ report, twoColumns }) => (
-  <View style={[styles.cards, twoColumns && styles.sideBySide]}>
-    <View style={[styles.cards, twoColumns && theme.layout.fill]}>
-      <ProofCard report={report} />
-      {twoColumns && <PositionCard report={report} />}
-    </View>
-    <View style={[styles.cards, twoColumns && theme.layout.fill]}>
-      <WorkCard entries={report.entries} consumables={report.consumables} />
-      <NextVisitCard plans={report.plannedTasks} />
-      <SignatureCard
-        signature={report.signature}
-        submittedAt={report.submittedAt}
-      />
-      {!twoColumns && <PositionCard report={report} />}
-      <DetailsCard report={report} />
-    </View>
-  </View>
-);
+import { ReportContent } from './ReportContent';
 
 interface NotLoadedProps {
   failure: ApiFailure | null;
@@ -100,7 +69,7 @@ export const ReportView: FC<Props> = ({
       </Header>
       <Body tabIndex={0}>
         {report ? (
-          <Cards report={report} twoColumns={twoColumns} />
+          <ReportContent report={report} twoColumns={twoColumns} />
         ) : (
           <NotLoaded
             failure={query.isError ? toFailure(query.error) : null}
@@ -111,8 +80,3 @@ export const ReportView: FC<Props> = ({
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  cards: { gap: theme.spacing.md },
-  sideBySide: { flexDirection: 'row' },
-});

@@ -48,5 +48,9 @@ export const TotalsStrip: FC<Props> = ({ totals }) => (
 );
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', paddingVertical: theme.spacing.md },
+  strip: {
+    flexDirection: 'row',
+    gap: theme.spacing.sm,
+    paddingVertical: theme.spacing.md,
+  },
 });
