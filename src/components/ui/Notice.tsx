@@ -60,14 +60,14 @@ const styles = StyleSheet.create({
   notice: {
     ...theme.layout.row,
     gap: theme.spacing.md,
-    paddingLeft: theme.spacing.lg,
-    paddingRight: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.lg,
     paddingVertical: theme.spacing.sm,
     borderRadius: theme.radius.button,
   },
   text: { flex: 1, paddingVertical: theme.spacing.xs },
   action: {
     ...theme.layout.center,
+    marginRight: -theme.spacing.sm,
     minHeight: theme.size.target - 2 * theme.spacing.xs,
     paddingHorizontal: theme.spacing.lg,
     borderRadius: theme.radius.sm,

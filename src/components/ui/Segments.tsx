@@ -10,7 +10,7 @@ interface Props<Value> {
   label: string;
   value: Value;
   options: readonly { value: Value; label: string; count?: number }[];
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Segments<Value extends string>({

@@ -67,7 +67,7 @@ export function SelectField<Value extends string>({
         fixAndroidTouchableBug
         Icon={Chevron}
         style={pickerStyle(Boolean(field.error))}
-        touchableWrapperProps={{ role: 'combobox', ...described }}
+        touchableWrapperProps={{ accessibilityRole: 'combobox', ...described }}
         textInputProps={{ importantForAccessibility: 'no' }}
         pickerProps={{ accessibilityLabel: field.label, prompt: field.label }}
       />

@@ -11,13 +11,14 @@ export const InviteUserScreen: FC = () => {
   const [invite] = useInviteMutation();
   const form = useForm({
     resolver: zodResolver(invitationSchema),
-    defaultValues: { displayName: '', email: '', role: 'caretaker' },
+    defaultValues: { displayName: '', email: '', role: 'caretaker' as const },
   });
   const role = useController({ control: form.control, name: 'role' }).field;
 
   return (
     <SetupForm
       title="Invite a user"
+      subtitle="They get an e-mail from Doorpost"
       form={form}
       saveTitle="Send invitation"
       save={invite}

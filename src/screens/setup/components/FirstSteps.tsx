@@ -51,7 +51,7 @@ export const FirstSteps: FC = () => {
     {
       icon: Nfc,
       title: 'Scan a tag',
-      detail: 'Mount it, and register the facility at its door.',
+      detail: 'Register a facility at its door.',
       done: hasFacilities,
       start: () => navigate('Scan'),
     },

@@ -15,7 +15,8 @@ import type { ApiFailure } from '../../../types/apiFailure';
 import { useFinish } from '../useFinish';
 
 type Answer<Saved> =
-  { data: Saved; error?: undefined } | { error: ApiFailure | SerializedError };
+  | { data: Saved; error?: undefined }
+  | { data?: undefined; error: ApiFailure | SerializedError };
 
 interface Props<Values extends FieldValues, Input, Saved> {
   title: string;
