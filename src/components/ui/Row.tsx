@@ -8,6 +8,8 @@ interface Props {
   detail?: string;
   /** The first row of a card, in heavier type. */
   heading?: boolean;
+  /** Cuts long text short, where a tap shows it in full. */
+  lines?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -17,15 +19,20 @@ export const Row: FC<Props> = ({
   title,
   detail,
   heading,
+  lines,
   leading,
   trailing,
 }) => (
   <View style={styles.row}>
     {leading}
     <View style={theme.layout.fill}>
-      <Text variant={heading ? 'heading' : 'strong'}>{title}</Text>
+      <Text variant={heading ? 'heading' : 'strong'} numberOfLines={lines}>
+        {title}
+      </Text>
       {detail ? (
-        <Text variant={heading ? 'detail' : 'note'}>{detail}</Text>
+        <Text variant={heading ? 'detail' : 'note'} numberOfLines={lines}>
+          {detail}
+        </Text>
       ) : null}
     </View>
     {trailing}
