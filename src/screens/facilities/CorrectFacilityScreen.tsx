@@ -1,7 +1,6 @@
 import { useState, type FC } from 'react';
 import { Header, Notice, showToast } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectCustomersById } from '../../redux/catalog/selectors';
 import { correctFacility } from '../../redux/queue/facilityThunks';
 import { selectQueueItem } from '../../redux/queue/selectors';
 import type { ScreenProps } from '../../types/routes';
@@ -15,7 +14,6 @@ export const CorrectFacilityScreen: FC<ScreenProps<'CorrectFacility'>> = ({
   route,
 }) => {
   const dispatch = useAppDispatch();
-  const customers = useAppSelector(selectCustomersById);
   const queued = useAppSelector(state =>
     selectQueueItem(state, route.params.facilityId),
   );
@@ -27,9 +25,6 @@ export const CorrectFacilityScreen: FC<ScreenProps<'CorrectFacility'>> = ({
   }
 
   const { facility, syncError } = item;
-  const customerId = customers.has(facility.customerId)
-    ? facility.customerId
-    : '';
 
   const finish = (): void => {
     showToast(
@@ -48,7 +43,7 @@ export const CorrectFacilityScreen: FC<ScreenProps<'CorrectFacility'>> = ({
           onBack={navigation.goBack}
         />
       }
-      initial={{ ...facility, customerId }}
+      initial={facility}
       saveTitle="Save and retry"
       onSave={fields =>
         dispatch(correctFacility(item, fields)).catch(() => NOT_STORED)

@@ -26,6 +26,8 @@ export const EditFacilityScreen: FC<ScreenProps<'EditFacility'>> = ({
 
   const { captured } = position;
   const hasPosition = position.status === 'idle' || captured !== null;
+  // A facility that was registered offline may never have got one.
+  const placeWithoutAddress = facility.address === '' ? facility : undefined;
 
   const save = (fields: FacilityFields): Promise<string | undefined> =>
     change({
@@ -49,7 +51,7 @@ export const EditFacilityScreen: FC<ScreenProps<'EditFacility'>> = ({
         />
       }
       initial={facility}
-      fix={captured?.fix}
+      addressAt={captured?.fix ?? placeWithoutAddress}
       moved={captured !== null}
       onSave={hasPosition ? save : null}
       onSaved={finish}

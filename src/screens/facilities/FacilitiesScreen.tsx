@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Nfc from 'lucide-react-native/icons/nfc';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useRef, useState, type FC } from 'react';
@@ -15,6 +16,7 @@ import {
   SplitPane,
   useIsTablet,
 } from '../../components/ui';
+import { VacantPane } from '../../components/VacantPane';
 import { useCatalogStatus } from '../../hooks/useCatalogStatus';
 import { useAppSelector } from '../../hooks/useStore';
 import { theme } from '../../theme';
@@ -23,6 +25,14 @@ import { FacilityCount } from './components/FacilityCount';
 import { FacilityDetail } from './components/FacilityDetail';
 import { searchFacilities, type ListedFacility } from './facilityList';
 import { selectListedFacilities } from './selectors';
+
+const NOTHING_OPEN = (
+  <VacantPane
+    icon={MapPinned}
+    title="No facility is open"
+    text="A facility’s map, planned tasks and last reports appear here."
+  />
+);
 
 export const FacilitiesScreen: FC = () => {
   const navigation = useNavigation();
@@ -37,6 +47,10 @@ export const FacilitiesScreen: FC = () => {
   const beside = isTablet
     ? (shown.find(({ id }) => id === chosenId) ?? shown[0])
     : undefined;
+  // Remembered, so that the detail stays when a new name moves it down the list.
+  if (beside && beside.id !== chosenId) {
+    setChosenId(beside.id);
+  }
 
   const open = useCallback(
     (facilityId: string) => {
@@ -62,7 +76,13 @@ export const FacilitiesScreen: FC = () => {
   return (
     <Screen>
       <SplitPane
-        detail={beside && <FacilityDetail key={beside.id} facility={beside} />}
+        detail={
+          beside ? (
+            <FacilityDetail key={beside.id} facility={beside} />
+          ) : (
+            NOTHING_OPEN
+          )
+        }
       >
         <Header large title="Facilities">
           <Button

@@ -31,6 +31,6 @@ export const POSITION_MESSAGES: Record<PositionProblem, MessageProps> = {
   timedOut: {
     icon: Satellite,
     title: 'No accurate location',
-    text: `It has to be within ${REQUIRED_ACCURACY_METRES} m. Step outside and try again. The tag and what you have typed are kept.`,
+    text: `It must be accurate to ${REQUIRED_ACCURACY_METRES} m. Step outside and try again. The tag and your typing are kept.`,
   },
 };

@@ -1,6 +1,6 @@
 import {
   MAX_ADDRESS_LENGTH,
-  type Fix,
+  type Coordinates,
   type FoundAddress,
 } from '@doorpost/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
@@ -14,7 +14,7 @@ import type { FacilityFields } from '../facilityFields';
 
 interface Props {
   form: UseFormReturn<FacilityFields>;
-  fix: Fix | undefined;
+  place: Coordinates | undefined;
 }
 
 const NOT_FOUND: FoundAddress = { address: '', precision: 'none' };
@@ -27,11 +27,11 @@ const WHAT_IS_MISSING: Record<FoundAddress['precision'], string | null> = {
 };
 
 /** Fills itself in while it is empty. Otherwise the address that was found is only offered. */
-export const AddressField: FC<Props> = ({ form, fix }) => {
+export const AddressField: FC<Props> = ({ form, place }) => {
   const { control, getValues, setValue } = form;
   const address = useWatch({ control, name: 'address' });
   const { currentData, isError, isFetching } = useAddressAtQuery(
-    fix ?? skipToken,
+    place ?? skipToken,
   );
   const found = currentData ?? (isError ? NOT_FOUND : undefined);
   const [used, setUsed] = useState<FoundAddress>();

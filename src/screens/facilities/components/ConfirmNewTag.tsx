@@ -74,7 +74,7 @@ export const ConfirmNewTag: FC<Props> = ({
             trailing={<Pill tone="good" text="Tag read" />}
           />
           <Text color="textSecondary">
-            Reports for this facility start from this tag from now on.
+            From now on, reports start from this tag.
           </Text>
           <Divider />
           <Row
@@ -83,8 +83,8 @@ export const ConfirmNewTag: FC<Props> = ({
             detail={facility.nfcUid}
           />
           <Text color="textSecondary">
-            It is freed for another facility. Reports that were already signed
-            with it still arrive.
+            This one is freed for another facility. Reports already signed with
+            it still arrive.
           </Text>
         </Card>
       </Body>

@@ -1,4 +1,3 @@
-import type { Customer } from '@doorpost/domain';
 import { useEffect, useEffectEvent, type FC } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { Field, SelectField } from '../../../components/ui';
@@ -11,9 +10,6 @@ interface Props {
   form: UseFormReturn<FacilityFields>;
 }
 
-const onlyOneOf = (customers: Customer[]): Customer | undefined =>
-  customers.length === 1 ? customers[0] : undefined;
-
 export const CustomerField: FC<Props> = ({ form }) => {
   const customers = useAppSelector(selectCustomers);
   const { field, fieldState } = useController({
@@ -22,11 +18,19 @@ export const CustomerField: FC<Props> = ({ form }) => {
   });
   const error = fieldState.error?.message;
   const hasCustomers = customers.length > 0;
+  const isChosen = customers.some(({ id }) => id === field.value);
+
+  // The office can delete the chosen customer while the form is open.
+  useEffect(() => {
+    if (!isChosen) {
+      form.setValue('customerId', '');
+    }
+  }, [form, isChosen]);
 
   const chooseOnlyCustomer = useEffectEvent(() => {
-    const only = onlyOneOf(customers);
-    if (only && field.value === '') {
-      form.setValue('customerId', only.id, { shouldValidate: true });
+    const [first] = customers;
+    if (first && customers.length === 1) {
+      form.setValue('customerId', first.id, { shouldValidate: true });
     }
   });
   // Not when a deletion leaves just one: that would change the choice unseen.

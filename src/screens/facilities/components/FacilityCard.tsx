@@ -42,6 +42,7 @@ export const FacilityCard = memo<Props>(({ facility, selected, onOpen }) => (
   <Card selected={selected} onPress={() => onOpen(facility.id)}>
     <Row
       heading
+      lines={2}
       title={facility.name}
       detail={facility.customerName}
       trailing={<StatusPill facilityId={facility.id} />}
@@ -51,6 +52,7 @@ export const FacilityCard = memo<Props>(({ facility, selected, onOpen }) => (
       <MapPin color={theme.colors.primary} size={16} />
       <Text
         variant="value"
+        numberOfLines={2}
         color={facility.address ? 'text' : 'textSecondary'}
         style={theme.layout.fill}
       >

@@ -1,6 +1,6 @@
 import type { Facility } from '@doorpost/domain';
 import type { FC } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { serverApi } from '../../../api/serverApi';
 import { Body, Card, Header } from '../../../components/ui';
 import { usePullToRefresh } from '../../../components/usePullToRefresh';
@@ -23,12 +23,16 @@ interface Props {
   onBack?(): void;
 }
 
+const COLUMN_WIDTH = 300;
+
 export const FacilityDetail: FC<Props> = ({ facility, onBack }) => {
   const dispatch = useAppDispatch();
   const { pull } = useRuntime();
   const customer = useAppSelector(selectCustomersById).get(facility.customerId);
   const unsent = useAppSelector(state => selectQueueItem(state, facility.id));
   const editable = useAppSelector(selectIsAdmin) && !unsent;
+  const { fontScale } = useWindowDimensions();
+  const column = [styles.column, { flexBasis: COLUMN_WIDTH * fontScale }];
   const refreshControl = usePullToRefresh(() => {
     dispatch(serverApi.util.invalidateTags(['Reports']));
     return pull();
@@ -49,7 +53,7 @@ export const FacilityDetail: FC<Props> = ({ facility, onBack }) => {
           </Card>
         )}
         <View style={styles.columns}>
-          <View style={styles.column}>
+          <View style={column}>
             <PlaceCard
               facility={facility}
               customer={customer}
@@ -57,7 +61,7 @@ export const FacilityDetail: FC<Props> = ({ facility, onBack }) => {
             />
             <PlansCard facilityId={facility.id} />
           </View>
-          <View style={styles.column}>
+          <View style={column}>
             <VisitsCard facilityId={facility.id} onServer={!unsent} />
           </View>
         </View>
@@ -69,5 +73,5 @@ export const FacilityDetail: FC<Props> = ({ facility, onBack }) => {
 const styles = StyleSheet.create({
   // Side by side where both fit, and otherwise one under the other.
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.md },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 300, gap: theme.spacing.md },
+  column: { flexGrow: 1, flexShrink: 1, gap: theme.spacing.md },
 });

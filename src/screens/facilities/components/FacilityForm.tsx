@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, type Fix } from '@doorpost/domain';
+import { MAX_NAME_LENGTH, type Coordinates } from '@doorpost/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Check from 'lucide-react-native/icons/check';
 import {
@@ -28,8 +28,8 @@ interface Props {
   /** Shown above the fields. */
   children: ReactNode;
   initial: FacilityFields;
-  /** A position that has just been taken. Its address is looked up. */
-  fix?: Fix;
+  /** Where to look up the address. */
+  addressAt?: Coordinates;
   /** The pin has been moved, which is as much a change as typing. */
   moved?: boolean;
   saveTitle?: string;
@@ -41,13 +41,15 @@ interface Props {
 }
 
 const NO_POSITION = 'The facility can be saved once its location is captured.';
+// The fields say what is missing, but on a small phone they can be out of sight.
+const INCOMPLETE = 'The facility needs a name and a customer.';
 
 /** The screen on which a facility is registered, edited or corrected. */
 export const FacilityForm: FC<Props> = ({
   header,
   children,
   initial: { name, customerId, address },
-  fix,
+  addressAt,
   moved = false,
   saveTitle = 'Save',
   onSave,
@@ -81,7 +83,9 @@ export const FacilityForm: FC<Props> = ({
     }
   }, [saved]);
 
-  const problem = isSubmitted && !onSave ? NO_POSITION : errors.root?.message;
+  const formProblem =
+    errors.name || errors.customerId ? INCOMPLETE : errors.root?.message;
+  const problem = isSubmitted && !onSave ? NO_POSITION : formProblem;
   const dock = insteadOfSave || (
     <>
       {problem ? <Notice text={problem} /> : null}
@@ -112,7 +116,7 @@ export const FacilityForm: FC<Props> = ({
             enterKeyHint="done"
           />
           <CustomerField form={form} />
-          <AddressField form={form} fix={fix} />
+          <AddressField form={form} place={addressAt} />
         </Card>
       </Body>
       <DiscardGuard unsaved={(isDirty || moved) && !saved && !insteadOfSave} />

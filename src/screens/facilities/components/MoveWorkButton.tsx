@@ -49,7 +49,7 @@ export const MoveWorkButton: FC<Props> = ({ item, holder }) => {
         harmless
         visible={asking}
         title="Use the existing facility?"
-        text={`${holder.name} gets your ${summary}. Your own entry, ${item.facility.name}, is removed from this phone.`}
+        text={`${holder.name} takes over ${summary}. Your own entry, ${item.facility.name}, is removed from this phone.`}
         confirmTitle="Use existing facility"
         onConfirm={move}
         onClose={() => setAsking(false)}

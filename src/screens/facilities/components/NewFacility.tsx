@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useState, type FC } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import {
   Button,
@@ -28,12 +28,16 @@ interface Props {
   onDraftOpened(draftId: string): void;
 }
 
+// On a narrower screen the pill would cut off the tag's ID.
+const WIDTH_FOR_PILL = 360;
+
 const BLANK: FacilityFields = { name: '', customerId: '', address: '' };
 
 export const NewFacility: FC<Props> = ({ tagRead, onDraftOpened }) => {
   const { tagUid, tagReadAt } = tagRead;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const { width, fontScale } = useWindowDimensions();
   // One id for the form's whole life, so that saving twice registers one facility.
   const [id] = useState(() => uuid());
   const holder = useAppSelector(state => selectFacilityByTag(state, tagUid));
@@ -74,11 +78,13 @@ export const NewFacility: FC<Props> = ({ tagRead, onDraftOpened }) => {
           subtitle={`Tag ${tagUid}`}
           onBack={navigation.goBack}
         >
-          <Pill icon={Nfc} tone="good" text="Tag read" />
+          {width / fontScale >= WIDTH_FOR_PILL && (
+            <Pill icon={Nfc} tone="good" text="Tag read" />
+          )}
         </Header>
       }
       initial={BLANK}
-      fix={captured?.fix}
+      addressAt={captured?.fix}
       onSave={captured && (fields => register(fields, captured.fix))}
       onSaved={finish}
       insteadOfSave={

@@ -6,11 +6,11 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { FC } from 'react';
 import { FacilityMap } from '../../../components/map/FacilityMap';
+import { MapCard } from '../../../components/MapCard';
 import { IconTile, Row } from '../../../components/ui';
+import { formatCoordinates } from '../../../text/coordinates';
 import { joinDetails } from '../../../text/words';
-import { formatCoordinates } from '../facilityText';
 import { ButtonRow } from './ButtonRow';
-import { MapCard } from './MapCard';
 
 interface Props {
   facility: Facility;

@@ -3,11 +3,11 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { FC, ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { FacilityMap } from '../../../components/map/FacilityMap';
+import { MapCard } from '../../../components/MapCard';
 import { Card, Pill, Row } from '../../../components/ui';
+import { formatCoordinates } from '../../../text/coordinates';
 import { theme } from '../../../theme';
-import { formatCoordinates } from '../facilityText';
 import type { Position } from '../usePosition';
-import { MapCard } from './MapCard';
 import { PositionSearch } from './PositionSearch';
 import { PositionTrouble } from './PositionTrouble';
 
@@ -49,7 +49,7 @@ export const PositionCard: FC<Props> = ({ position, children }) => {
     ? { title: 'Location captured', detail: formatCoordinates(captured.fix) }
     : {
         title: 'Finding your location…',
-        detail: `It has to be within ${REQUIRED_ACCURACY_METRES} m`,
+        detail: `Waiting for ± ${REQUIRED_ACCURACY_METRES} m or better`,
       };
 
   return (

@@ -54,12 +54,6 @@ const styles = StyleSheet.create({
   },
   ring: { ...circle, padding: 20, backgroundColor: theme.colors.pulse },
   dot: { ...circle, backgroundColor: theme.colors.primary },
-  track: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: 0,
-    backgroundColor: theme.colors.primaryLine,
-  },
+  track: { backgroundColor: theme.colors.primaryLine },
   bar: { height: 4, backgroundColor: theme.colors.primary },
 });

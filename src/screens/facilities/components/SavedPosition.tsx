@@ -1,9 +1,9 @@
 import type { Coordinates } from '@doorpost/domain';
 import type { FC, ReactNode } from 'react';
 import { FacilityMap } from '../../../components/map/FacilityMap';
+import { MapCard } from '../../../components/MapCard';
 import { Row } from '../../../components/ui';
-import { formatCoordinates } from '../facilityText';
-import { MapCard } from './MapCard';
+import { formatCoordinates } from '../../../text/coordinates';
 
 interface Props {
   place: Coordinates;

@@ -57,7 +57,7 @@ export const VisitsCard: FC<Props> = ({ facilityId, onServer }) => {
       )}
       {visits?.length === 0 && unsent === 0 && (
         <Text color="textSecondary">
-          No reports yet. The first starts with a scan of the tag.
+          No reports yet. Scan the tag to start one.
         </Text>
       )}
       {visits?.map(visit => (

@@ -1,7 +1,7 @@
 import type { FC, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../components/ui';
-import { theme } from '../../../theme';
+import { Card } from './ui';
+import { theme } from '../theme';
 
 interface Props {
   /** Fills the top of the card, from edge to edge. */
