@@ -5,7 +5,6 @@ import {
   type ReportFilter,
   type ReportOrder,
   type ReportPage,
-  type ReportRevision,
   type ReportTotals,
 } from '@doorpost/domain';
 import type { ApiClient, ApiRequest } from './client';
@@ -13,9 +12,17 @@ import { serverApi } from './serverApi';
 
 export type ListQuery = ReportFilter & ReportOrder;
 
+interface Revision {
+  revision: number;
+}
+
 const reportsApi = serverApi.injectEndpoints({
   endpoints: build => ({
-    reports: build.infiniteQuery<ReportPage, ListQuery, string | null>({
+    reports: build.infiniteQuery<
+      ReportPage & Revision,
+      ListQuery,
+      string | null
+    >({
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: page => page.nextCursor,
@@ -26,7 +33,7 @@ const reportsApi = serverApi.injectEndpoints({
       }),
       providesTags: ['Reports'],
     }),
-    reportTotals: build.query<ReportTotals, ReportFilter>({
+    reportTotals: build.query<ReportTotals & Revision, ReportFilter>({
       query: params => ({ url: '/reports/totals', params }),
       providesTags: ['Reports'],
     }),
@@ -57,7 +64,7 @@ const REVISION_TIMEOUT = 5 * SECOND;
 
 /** A number that changes whenever the reports do, or null if the server cannot be asked. */
 export async function fetchRevision(client: ApiClient): Promise<number | null> {
-  const { data } = await client.request<ReportRevision>({
+  const { data } = await client.request<Revision>({
     url: '/reports/revision',
     timeout: REVISION_TIMEOUT,
   });

@@ -40,7 +40,7 @@ export function ChoiceChip<Option extends Choice>({
         onPress={open}
         onClear={() => onChange(undefined)}
       />
-      <ChoiceSheet
+      <ChoiceSheet<Option>
         visible={choosing}
         title={`Filter by ${label.toLowerCase()}`}
         choices={choices}

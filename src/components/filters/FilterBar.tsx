@@ -27,9 +27,8 @@ export const FilterBar: FC<Props> = ({ children }) => (
 const styles = StyleSheet.create({
   bar: { marginHorizontal: -theme.spacing.lg },
   chips: {
-    gap: theme.spacing.sm,
+    gap: 6,
     paddingHorizontal: theme.spacing.lg,
-    paddingTop: theme.spacing.xs,
-    paddingBottom: theme.spacing.sm,
+    paddingBottom: theme.spacing.xs,
   },
 });

@@ -14,16 +14,13 @@ interface Props {
   onClear(): void;
 }
 
-const SLOP = theme.spacing.xs;
-const HEIGHT = theme.size.target - 2 * SLOP;
-
 export const FilterChip: FC<Props> = ({ label, value, onPress, onClear }) => (
-  <View style={[styles.chip, value ? styles.chosen : null]}>
+  <View style={theme.layout.row}>
+    <View style={[styles.pill, value ? styles.chosen : null]} />
     <Touchable
       aria-label={
         value ? `${label}: ${value}` : `Filter by ${label.toLowerCase()}`
       }
-      hitSlop={SLOP}
       onPress={() => onPress()}
       style={styles.opener}
     >
@@ -45,7 +42,7 @@ export const FilterChip: FC<Props> = ({ label, value, onPress, onClear }) => (
     {value ? (
       <Touchable
         aria-label={`Clear ${label.toLowerCase()} filter`}
-        hitSlop={{ top: SLOP, bottom: SLOP, left: 2 * SLOP, right: SLOP }}
+        hitSlop={{ left: theme.spacing.md }}
         onPress={() => onClear()}
         style={styles.clear}
       >
@@ -56,8 +53,10 @@ export const FilterChip: FC<Props> = ({ label, value, onPress, onClear }) => (
 );
 
 const styles = StyleSheet.create({
-  chip: {
-    ...theme.layout.row,
+  // Drawn behind the buttons, and slimmer than they are.
+  pill: {
+    ...theme.layout.cover,
+    marginVertical: theme.spacing.xs,
     borderWidth: 1,
     borderColor: theme.colors.surface,
     borderRadius: theme.radius.round,
@@ -69,10 +68,10 @@ const styles = StyleSheet.create({
   },
   opener: {
     ...theme.layout.row,
-    minHeight: HEIGHT,
+    minHeight: theme.size.target,
     paddingLeft: theme.spacing.md,
   },
   text: { maxWidth: 180 },
-  chevron: { marginLeft: theme.spacing.xs, marginRight: 10 },
-  clear: { ...theme.layout.center, width: 36, height: HEIGHT },
+  chevron: { marginLeft: 2, marginRight: theme.spacing.sm },
+  clear: { ...theme.layout.center, width: 36, height: theme.size.target },
 });

@@ -11,6 +11,7 @@ import {
 } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useRuntime';
+import { countOf, joinDetails } from '../../text/words';
 import { ExportStatus } from './components/ExportStatus';
 import { ReportFilters } from './components/ReportFilters';
 import { ReportList } from './components/ReportList';
@@ -41,7 +42,7 @@ export const ReportsScreen: FC = () => {
   const { clock } = useServices();
   const [filters, setFilters] = useState<Filters>({});
   const [sorting, setSorting] = useState(NEWEST_FIRST);
-  const isFiltered = Object.values(filters).some(Boolean);
+  const filterCount = Object.values(filters).filter(Boolean).length;
 
   const query = {
     ...toServerFilter(filters, now, clock.timeZone()),
@@ -77,10 +78,13 @@ export const ReportsScreen: FC = () => {
           // Another query is another list, and starts at its top.
           key={JSON.stringify(query)}
           list={list}
-          orderTitle={sorting.title}
+          summary={joinDetails(
+            sorting.title,
+            filterCount > 0 && countOf(filterCount, 'filter'),
+          )}
           chosenId={isTablet ? chosen?.id : undefined}
           onOpen={isTablet ? choose : showDetail}
-          onClearFilters={isFiltered ? () => setFilters({}) : undefined}
+          onClearFilters={filterCount > 0 ? () => setFilters({}) : undefined}
         />
       </SplitPane>
     </Screen>

@@ -64,12 +64,12 @@ export function caveatsOf({
 }: ReportDetail): string[] {
   const caveats = [];
   if (tagReplaced) {
-    caveats.push('This tag has since been replaced by another.');
+    caveats.push('This tag has since been replaced.');
   }
   if (wasPhoneClockAhead(submittedAt, receivedAt)) {
     const lead = formatDuration(between(receivedAt, submittedAt));
     caveats.push(
-      `The phone’s clock was at least ${lead} ahead of the server’s, so its times are too late.`,
+      `The phone’s clock was at least ${lead} ahead of the server’s, so its times cannot be relied on.`,
     );
   }
   return caveats;

@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import { OFFLINE } from '../../api/failures';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { csvRequest, type ListQuery } from '../../api/reports';
 import { useRuntime } from '../../hooks/useRuntime';
 
@@ -11,6 +11,7 @@ export interface CsvExport {
   cancel(): void;
 }
 
+const NOT_CONNECTED = 'An export needs an internet connection.';
 const NOT_DOWNLOADED =
   'The export did not finish, so no file was made. Check your connection and free space.';
 const NOT_SHARED = 'The file could not be shared.';
@@ -26,6 +27,8 @@ export function useExport(query: ListQuery, fileName: string): CsvExport {
 
   // Signing out must not be followed by a share sheet.
   useEffect(() => () => running.current?.abort(), []);
+  // Leaving the screen dismisses a failure.
+  useFocusEffect(useCallback(() => () => setFailed(undefined), []));
 
   const fail = (message: string): void => setFailed({ url, message });
 
@@ -51,7 +54,7 @@ export function useExport(query: ListQuery, fileName: string): CsvExport {
 
   async function start(): Promise<void> {
     if (!network.status().connected) {
-      return fail(OFFLINE.message);
+      return fail(NOT_CONNECTED);
     }
     setFailed(undefined);
     running.current = new AbortController();

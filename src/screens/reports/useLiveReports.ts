@@ -32,17 +32,19 @@ export function useLiveReports({
 }: ListQuery): LiveReports {
   const list = useReportsInfiniteQuery({ ...filter, sort, order });
   const totals = useReportTotalsQuery(filter);
-  const [serverAnswers, setServerAnswers] = useState(true);
+  const [lastAnswer, setLastAnswer] = useState<number | null>();
   const [wantsMore, setWantsMore] = useState(false);
   const { isFetching, hasNextPage, fetchNextPage } = list;
   const pages = list.currentData?.pages;
+  const shownRevision = pages?.[0]?.revision;
+  const cannotCatchUp = list.error && lastAnswer !== shownRevision;
 
   useRevisionPolling(revision => {
-    setServerAnswers(revision !== null);
+    setLastAnswer(revision);
     if (revision === null) {
       return;
     }
-    if (!list.isFetching && revision !== pages?.[0]?.revision) {
+    if (!isFetching && revision !== shownRevision) {
       void list.refetch();
     }
     if (!totals.isFetching && revision !== totals.currentData?.revision) {
@@ -68,7 +70,7 @@ export function useLiveReports({
     totals: totals.currentData,
     loading: !pages && !list.isError,
     failure: list.isError ? toFailure(list.error) : null,
-    isLive: serverAnswers && !list.error,
+    isLive: lastAnswer !== null && !cannotCatchUp,
     hasMore: hasNextPage,
     loadMore: () => setWantsMore(hasNextPage),
     refresh: () => Promise.all([list.refetch(), totals.refetch()]),

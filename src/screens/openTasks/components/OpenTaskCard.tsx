@@ -1,18 +1,10 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { FC } from 'react';
-import { StyleSheet } from 'react-native';
-import { FactRow } from '../../../components/FactRow';
-import {
-  Button,
-  Card,
-  Divider,
-  Fact,
-  Pill,
-  Row,
-  Text,
-} from '../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, Divider, Pill, Row, Text } from '../../../components/ui';
 import { formatMoment } from '../../../text/time';
 import { joinDetails } from '../../../text/words';
+import { theme } from '../../../theme';
 import type { OpenTask } from '../openTasks';
 
 interface Props {
@@ -23,10 +15,21 @@ interface Props {
 
 export const OpenTaskCard: FC<Props> = ({ task, now, onCancel }) => (
   <Card>
+    <View style={styles.names}>
+      <Text variant="label" color="primary">
+        {task.groupName}
+      </Text>
+      <Row
+        heading
+        title={task.title}
+        detail={joinDetails(task.facilityName, task.customerName)}
+      />
+    </View>
+    {task.note ? <Text>{task.note}</Text> : null}
+    <Divider />
     <Row
-      heading
-      title={task.title}
-      detail={joinDetails(task.facilityName, task.customerName)}
+      title={`Planned by ${task.plannedByName}`}
+      detail={formatMoment(task.plannedAt, now)}
       trailing={
         task.unsent ? (
           <Pill icon={CloudUpload} tone="waiting" text="Unsent" />
@@ -37,18 +40,10 @@ export const OpenTaskCard: FC<Props> = ({ task, now, onCancel }) => (
             title="Cancel"
             label={`Cancel ${task.title} at ${task.facilityName}`}
             onPress={() => onCancel(task)}
-            style={styles.cancel}
           />
         )
       }
     />
-    {task.note ? <Text>{task.note}</Text> : null}
-    <Divider />
-    <FactRow>
-      <Fact label="Planned by" value={task.plannedByName} />
-      <Fact label="Planned" value={formatMoment(task.plannedAt, now)} />
-      <Fact label="Group" value={task.groupName} />
-    </FactRow>
     {task.unsent && (
       <Text variant="note">
         It can be cancelled once its report has left this phone.
@@ -58,5 +53,5 @@ export const OpenTaskCard: FC<Props> = ({ task, now, onCancel }) => (
 );
 
 const styles = StyleSheet.create({
-  cancel: { alignSelf: 'flex-start' },
+  names: { gap: theme.spacing.xs },
 });

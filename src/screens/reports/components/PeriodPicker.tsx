@@ -28,13 +28,14 @@ export const PeriodPicker: FC<Props> = ({ period, onChoose }) => {
       alwaysBounceVertical={false}
       contentContainerStyle={styles.picker}
     >
-      <View style={styles.pairs}>
+      <View role="radiogroup" aria-label="Period" style={styles.pairs}>
         {PRESETS.map(preset => {
           const selected = preset === period;
           return (
             <Touchable
               key={preset}
-              accessibilityState={{ selected }}
+              role="radio"
+              aria-checked={selected}
               onPress={() => onChoose(preset)}
               style={[styles.half, styles.preset, selected && styles.selected]}
             >

@@ -1,10 +1,9 @@
 import type { Fix, ReportDetail } from '@doorpost/domain';
 import type { FC } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { FacilityMap } from '../../../components/map/FacilityMap';
-import { Card, Row } from '../../../components/ui';
+import { MapCard } from '../../../components/MapCard';
+import { Row } from '../../../components/ui';
 import { formatCoordinates } from '../../../text/coordinates';
-import { theme } from '../../../theme';
 
 interface Props {
   report: ReportDetail;
@@ -28,26 +27,11 @@ export const PositionCard: FC<Props> = ({ report }) => {
     longitude: report.facilityLongitude,
   };
   return (
-    <Card style={styles.card}>
-      <FacilityMap center={pin} accuracy={fix?.accuracy} style={styles.map} />
-      <View style={styles.caption}>
-        <Row
-          title={fix ? 'Where the phone was' : 'Where the facility is'}
-          detail={formatCoordinates(pin)}
-        />
-      </View>
-    </Card>
+    <MapCard map={<FacilityMap center={pin} accuracy={fix?.accuracy} />}>
+      <Row
+        title={fix ? 'Where the phone was' : 'Where the facility is'}
+        detail={formatCoordinates(pin)}
+      />
+    </MapCard>
   );
 };
-
-const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0 },
-  map: {
-    borderTopLeftRadius: theme.radius.card - 1,
-    borderTopRightRadius: theme.radius.card - 1,
-  },
-  caption: {
-    paddingHorizontal: theme.spacing.lg,
-    paddingVertical: theme.spacing.md,
-  },
-});

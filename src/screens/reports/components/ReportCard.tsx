@@ -1,9 +1,9 @@
 import type { ReportSummary } from '@doorpost/domain';
 import { memo } from 'react';
-import { FactRow } from '../../../components/FactRow';
 import { Card, Divider, Fact, Row } from '../../../components/ui';
 import { formatMoment } from '../../../text/time';
 import { countOf } from '../../../text/words';
+import { ThreeColumns } from './ThreeColumns';
 import { VerdictPill } from './VerdictPill';
 
 interface Props {
@@ -24,15 +24,16 @@ export const ReportCard = memo<Props>(({ report, today, selected, onOpen }) => (
   <Card selected={selected} onPress={() => onOpen(report.id)}>
     <Row
       heading
+      lines={2}
       title={report.facilityName}
       detail={report.customerName}
       trailing={<VerdictPill presence={report.presence} />}
     />
     <Divider />
-    <FactRow>
-      <Fact label="Caretaker" value={report.userName} />
+    <ThreeColumns>
+      <Fact label="Caretaker" value={report.userName} lines={2} />
       <Fact label="Submitted" value={formatMoment(report.submittedAt, today)} />
       <Fact label="Work" value={describeWork(report)} />
-    </FactRow>
+    </ThreeColumns>
   </Card>
 ));

@@ -18,7 +18,8 @@ import { TotalsStrip } from './TotalsStrip';
 
 interface Props {
   list: LiveReports;
-  orderTitle: string;
+  /** How the list is sorted and filtered. */
+  summary: string;
   chosenId: string | undefined;
   onOpen(reportId: string): void;
   onClearFilters?(): void;
@@ -35,15 +36,12 @@ const NO_REPORTS = (
   />
 );
 
-const ListTop: FC<Pick<Props, 'list' | 'orderTitle'>> = ({
-  list,
-  orderTitle,
-}) => (
+const ListTop: FC<Pick<Props, 'list' | 'summary'>> = ({ list, summary }) => (
   <View style={styles.top}>
     <OfflineNote text="New reports appear once you are connected again." />
     <TotalsStrip totals={list.totals} />
     <View style={styles.summary}>
-      <Text variant="detail">{orderTitle}</Text>
+      <Text variant="detail">{summary}</Text>
       {!list.isLive && <Text variant="detail">Reconnecting…</Text>}
     </View>
   </View>
@@ -62,7 +60,7 @@ const NextPage: FC<Pick<Props, 'list'>> = ({ list }) =>
 
 export const ReportList: FC<Props> = ({
   list,
-  orderTitle,
+  summary,
   chosenId,
   onOpen,
   onClearFilters,
@@ -89,7 +87,9 @@ export const ReportList: FC<Props> = ({
       onEndReached={list.loadMore}
       maintainVisibleContentPosition={hasReports ? KEEP_PLACE : undefined}
       ListHeaderComponent={
-        hasReports ? <ListTop list={list} orderTitle={orderTitle} /> : null
+        hasReports || list.loading ? (
+          <ListTop list={list} summary={summary} />
+        ) : null
       }
       ListFooterComponent={list.hasMore ? <NextPage list={list} /> : null}
     />

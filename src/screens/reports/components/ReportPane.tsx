@@ -2,7 +2,7 @@ import type { ReportSummary } from '@doorpost/domain';
 import Signature from 'lucide-react-native/icons/signature';
 import type { FC } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Message } from '../../../components/ui';
+import { VacantPane } from '../../../components/VacantPane';
 import { ReportView } from './ReportView';
 
 interface Props {
@@ -27,9 +27,8 @@ export const ReportPane: FC<Props> = ({ report, loading }) => {
       twoColumns={width / fontScale >= TWO_COLUMNS_FROM}
     />
   ) : (
-    <Message
+    <VacantPane
       icon={Signature}
-      tone="neutral"
       title="No report is open"
       text="A report’s proof, work and signature appear here."
     />

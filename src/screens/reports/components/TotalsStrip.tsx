@@ -3,6 +3,7 @@ import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../../components/ui';
 import { theme } from '../../../theme';
+import { ThreeColumns } from './ThreeColumns';
 
 interface TotalProps {
   count: number | undefined;
@@ -28,7 +29,7 @@ const Total: FC<TotalProps> = ({ count, one, many }) => {
       >
         {figure}
       </Text>
-      <Text variant="detail" maxFontSizeMultiplier={theme.maxTextScale.chrome}>
+      <Text variant="detail" numberOfLines={1} adjustsFontSizeToFit>
         {unit}
       </Text>
     </View>
@@ -41,16 +42,14 @@ interface Props {
 
 export const TotalsStrip: FC<Props> = ({ totals }) => (
   <Card style={styles.strip}>
-    <Total count={totals?.reports} one="report" many="reports" />
-    <Total count={totals?.tasksDone} one="task done" many="tasks done" />
-    <Total count={totals?.facilities} one="facility" many="facilities" />
+    <ThreeColumns>
+      <Total count={totals?.reports} one="report" many="reports" />
+      <Total count={totals?.tasksDone} one="task done" many="tasks done" />
+      <Total count={totals?.facilities} one="facility" many="facilities" />
+    </ThreeColumns>
   </Card>
 );
 
 const styles = StyleSheet.create({
-  strip: {
-    flexDirection: 'row',
-    gap: theme.spacing.sm,
-    paddingVertical: theme.spacing.md,
-  },
+  strip: { paddingVertical: theme.spacing.md },
 });
