@@ -20,7 +20,11 @@ const reportSummarySchema = z.object({
 });
 export type ReportSummary = z.infer<typeof reportSummarySchema>;
 
-export const reportPageSchema = z.object({
+/** Grows whenever the organization's report list changes. */
+export const reportRevisionSchema = z.object({ revision: z.number() });
+export type ReportRevision = z.infer<typeof reportRevisionSchema>;
+
+export const reportPageSchema = reportRevisionSchema.extend({
   items: z.array(reportSummarySchema),
   nextCursor: z.string().nullable(),
 });
@@ -48,7 +52,7 @@ export const reportDetailSchema = reportSummarySchema.extend({
 });
 export type ReportDetail = z.infer<typeof reportDetailSchema>;
 
-export const reportTotalsSchema = z.object({
+export const reportTotalsSchema = reportRevisionSchema.extend({
   reports: z.number(),
   tasksDone: z.number(),
   facilities: z.number(),

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import type { ReportQuery } from '@doorpost/domain';
 import { stringify, type Options } from 'csv-stringify/sync';
-import type { Database } from '../db/connect';
+import type { Connection } from '../db/connect';
 import { batchesInOrder, type ExportedReport } from './exportBatches';
 import { localTimeFormat } from './localTime';
 
@@ -30,11 +30,11 @@ const FORMAT: Options = {
 };
 
 export function exportReports(
-  db: Database,
+  connection: Connection,
   orgId: string,
   query: ReportQuery,
 ): Readable {
-  const batches = batchesInOrder(db, orgId, query);
+  const batches = batchesInOrder(connection, orgId, query);
   return Readable.from(toCsv(batches, query.timeZone), { objectMode: false });
 }
 
@@ -42,18 +42,26 @@ export function exportReports(
 async function* toCsv(
   batches: AsyncIterable<ExportedReport[]>,
   timeZone?: string,
-): AsyncGenerator<string> {
+): AsyncGenerator<Buffer> {
   const localTime = localTimeFormat(timeZone);
   // Excel needs the byte-order mark to read UTF-8.
-  yield stringify([COLUMNS], { ...FORMAT, bom: true });
+  yield Buffer.from(stringify([COLUMNS], { ...FORMAT, bom: true }));
   for await (const batch of batches) {
-    const rows = batch.flatMap(report => {
-      const { id, customer, facility, caretaker } = report;
-      const [date, time] = localTime.format(report.submittedAt).split(' ');
-      const visit = [id, date, time, customer, facility, caretaker];
-      return report.items.map(item => [...visit, ...item]);
-    });
-    yield CRLF + stringify(rows, FORMAT);
+    // As bytes, since text that waits here for the reader would pile up as long-lived garbage.
+    yield Buffer.from(
+      batch.map(report => CRLF + linesOf(report, localTime)).join(''),
+    );
   }
-  yield CRLF;
+  yield Buffer.from(CRLF);
+}
+
+function linesOf(
+  report: ExportedReport,
+  localTime: Intl.DateTimeFormat,
+): string {
+  const { id, customer, facility, caretaker, items } = report;
+  const [date, time] = localTime.format(report.submitted).split(' ');
+  const visit = [id, date, time, customer, facility, caretaker];
+  const rows = items.map(item => [...visit, ...item]);
+  return stringify(rows, FORMAT);
 }

@@ -34,7 +34,7 @@ beforeAll(async () => {
 const connectionsInUse = () => server.pool.totalCount - server.pool.idleCount;
 
 const anExport = (query = {}) =>
-  exportReports(server.db, site.owner.orgId, {
+  exportReports(server, site.owner.orgId, {
     sort: 'date',
     order: 'asc',
     timeZone: 'UTC',

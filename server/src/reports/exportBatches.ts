@@ -1,6 +1,6 @@
 import type { ReportFilter, ReportQuery } from '@doorpost/domain';
-import { sql, type OrderByDirection } from 'kysely';
-import type { Database } from '../db/connect';
+import { sql, type InferResult, type OrderByDirection } from 'kysely';
+import type { Connection } from '../db/connect';
 import { byDate, matchingReports } from './filter';
 import { sectionsInOrder } from './sections';
 import { withNames } from './summary';
@@ -18,7 +18,7 @@ type Item = [
 
 export interface ExportedReport {
   id: string;
-  submittedAt: Date;
+  submitted: Date;
   customer: string;
   facility: string;
   caretaker: string;
@@ -44,25 +44,25 @@ const itemsOfReport = sql<Item[]>`to_json(
  * read, it holds no database connection while it waits.
  */
 export async function* batchesInOrder(
-  db: Database,
+  connection: Connection,
   orgId: string,
   query: ReportQuery,
 ): AsyncGenerator<ExportedReport[]> {
   if (query.sort === 'date') {
-    yield* batchesByDate(db, orgId, query, query.order);
+    yield* batchesByDate(connection, orgId, query, query.order);
     return;
   }
   // Read once, so that a rename during the export cannot skip or repeat a section.
-  const sections = await sectionsInOrder(db, orgId, query).execute();
+  const sections = await sectionsInOrder(connection.db, orgId, query).execute();
   for (const { id } of sections) {
     const section =
       query.sort === 'customer' ? { customerId: id } : { userId: id };
-    yield* batchesByDate(db, orgId, { ...query, ...section }, 'desc');
+    yield* batchesByDate(connection, orgId, { ...query, ...section }, 'desc');
   }
 }
 
 async function* batchesByDate(
-  db: Database,
+  { db, pool }: Connection,
   orgId: string,
   filter: ReportFilter,
   order: OrderByDirection,
@@ -70,12 +70,14 @@ async function* batchesByDate(
   const reports = matchingReports(db, orgId, filter);
   let batch: ExportedReport[] = [];
   do {
-    const next = byDate(reports, order, batch.at(-1)).limit(REPORTS_PER_BATCH);
-    batch = await withNames(db, next)
+    const last = batch.at(-1);
+    const after = last && { submittedAt: last.submitted, id: last.id };
+    const next = byDate(reports, order, after).limit(REPORTS_PER_BATCH);
+    const query = withNames(db, next)
       .clearSelect()
       .select([
         'report.id',
-        'submittedAt',
+        'submittedAt as submitted',
         'customers.name as customer',
         'facilities.name as facility',
         'displayName as caretaker',
@@ -83,7 +85,12 @@ async function* batchesByDate(
       ])
       .orderBy('submittedAt', order)
       .orderBy('report.id', order)
-      .execute();
+      .compile();
+    // Rows read through Kysely linger until a full garbage collection, which doubles the memory.
+    const values = [...query.parameters];
+    batch = (
+      await pool.query<InferResult<typeof query>[number]>(query.sql, values)
+    ).rows;
     if (batch.length > 0) {
       yield batch;
     }

@@ -12,7 +12,7 @@ import {
 import type { Database } from '../db/connect';
 import type { Tables } from '../db/tables';
 import { endOfDay, startOfDay } from './localTime';
-import { readRevision, type Revision } from './revision';
+import { readRevision } from './revision';
 import type { ReportRow } from './summary';
 
 type Reports<Row = object> = SelectQueryBuilder<Tables, 'reports', Row>;
@@ -60,7 +60,7 @@ export async function readTotals(
   db: Database,
   orgId: string,
   filter: ReportFilter,
-): Promise<ReportTotals & Revision> {
+): Promise<ReportTotals> {
   const revision = await readRevision(db, orgId);
   const totals = await matchingReports(db, orgId, filter)
     .select(({ fn, lit }) => [

@@ -27,6 +27,7 @@ const INSERT_REPORT = `
   signature as (
     insert into signatures (org_id, report_id, signer_type, signer_name, png, signed_at)
     select org_id, report_id, $16, $17, $18, $19 from receipt
+    returning report_id
   ),
 
   entries as (
@@ -51,6 +52,7 @@ const INSERT_REPORT = `
     from receipt, rows from (
       json_to_recordset($21) as (id uuid, name text, quantity numeric, unit text)
     ) with ordinality
+    returning id
   ),
 
   ticked_plans as (
@@ -89,11 +91,16 @@ const INSERT_REPORT = `
       ordinality, change_no
     from report, change, new_plans
     on conflict do nothing
+  ),
+
+  counted as (
+    insert into upload_counts (org_id, user_id, uploads)
+    select org_id, user_id, 1 from report
+    on conflict (org_id, user_id) do update set uploads = upload_counts.uploads + 1
   )
 
-  insert into upload_counts (org_id, user_id, uploads)
-  select org_id, user_id, 1 from report
-  on conflict (org_id, user_id) do update set uploads = upload_counts.uploads + 1
+  -- PostgreSQL runs the parts named here first, so the two counters are locked last.
+  select from signature union all select from entries union all select from consumables
 `;
 
 /** Writes the report with all its parts, and closes and opens its plans. */

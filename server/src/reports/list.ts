@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/connect';
 import { byDate, matchingReports } from './filter';
 import { readCursor, writeCursor, type PageEnd } from './pageCursor';
-import { readRevision, type Revision } from './revision';
+import { readRevision } from './revision';
 import { sectionsInOrder } from './sections';
 import { toSummary, withNames, type NamedReports } from './summary';
 
@@ -15,7 +15,7 @@ export async function listReports(
   db: Database,
   orgId: string,
   query: ReportQuery,
-): Promise<ReportPage & Revision> {
+): Promise<ReportPage> {
   const after = query.cursor ? readCursor(query, query.cursor) : undefined;
   const page = query.sort === 'date' ? pageByDate : pageByName;
   const revision = await readRevision(db, orgId);

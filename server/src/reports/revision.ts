@@ -1,9 +1,5 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Database } from '../db/connect';
-
-export const revisionSchema = z.object({ revision: z.number() });
-export type Revision = z.infer<typeof revisionSchema>;
 
 /**
  * A number that grows with every upload, deletion and rename, and costs the same to read however

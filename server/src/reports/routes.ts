@@ -7,6 +7,7 @@ import {
   reportFilterSchema,
   reportPageSchema,
   reportQuerySchema,
+  reportRevisionSchema,
   reportTotalsSchema,
   signedReportSchema,
   visitListSchema,
@@ -18,7 +19,7 @@ import { exportReports } from './export';
 import { readFilterChoices, readTotals } from './filter';
 import { listReports } from './list';
 import { knownTimeZone } from './localTime';
-import { readRevision, revisionSchema } from './revision';
+import { readRevision } from './revision';
 import { deleteReport, storeReport } from './store';
 
 // The largest valid report is about 2 MB, with every text at its limit and none of it ASCII.
@@ -60,9 +61,7 @@ export const reportRoutes: Routes = async (app, { db, pool, now }) => {
         response: {
           200: {
             content: {
-              'application/json': {
-                schema: reportPageSchema.extend(revisionSchema.shape),
-              },
+              'application/json': { schema: reportPageSchema },
               'text/csv': { schema: z.instanceof(Readable) },
             },
           },
@@ -76,7 +75,7 @@ export const reportRoutes: Routes = async (app, { db, pool, now }) => {
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', 'attachment; filename="reports.csv"')
-        .send(exportReports(db, caller.orgId, query));
+        .send(exportReports({ db, pool }, caller.orgId, query));
     },
   );
 
@@ -88,7 +87,7 @@ export const reportRoutes: Routes = async (app, { db, pool, now }) => {
         summary: 'Total the reports that match a filter',
         tags,
         querystring: reportFilterSchema.check(knownTimeZone),
-        response: { 200: reportTotalsSchema.extend(revisionSchema.shape) },
+        response: { 200: reportTotalsSchema },
       },
     },
     ({ caller, query }) => readTotals(db, caller.orgId, query),
@@ -101,7 +100,7 @@ export const reportRoutes: Routes = async (app, { db, pool, now }) => {
       schema: {
         summary: 'Read a number that grows whenever the report list changes',
         tags,
-        response: { 200: revisionSchema },
+        response: { 200: reportRevisionSchema },
       },
     },
     async ({ caller }) => ({ revision: await readRevision(db, caller.orgId) }),

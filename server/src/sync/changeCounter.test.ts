@@ -65,3 +65,31 @@ it('one organization does not wait for the counter of another', async () => {
 
   expect((await syncOf(site)).plannedTasks).toMatchObject([plan]);
 });
+
+it('an edit in flight and the deletion of its organization do not deadlock', async () => {
+  const edit = await anOpenTransaction();
+  await nextChangeNo(edit, site.owner.orgId);
+  const deletion = site.owner.delete('/account', {
+    organizationName: 'Brightside Facility Services',
+  });
+  await untilQueriesWait();
+
+  await renameTask(edit, 'Fit LEDs');
+  await edit.commit().execute();
+
+  expect((await deletion).status).toBe(204);
+});
+
+it('an edit that waits on the deletion of its organization finds nothing', async () => {
+  const deletion = await anOpenTransaction();
+  await deletion
+    .deleteFrom('organizations')
+    .where('id', '=', site.owner.orgId)
+    .execute();
+  const edit = site.owner.post('/customers', { name: 'Oak Homes' });
+  await untilQueriesWait();
+
+  await deletion.commit().execute();
+
+  expect((await edit).status).toBe(404);
+});

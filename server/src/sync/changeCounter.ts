@@ -1,5 +1,6 @@
 import { sql, type Transaction } from 'kysely';
 import type { Tables } from '../db/tables';
+import { notFound } from '../http/refusal';
 
 /**
  * The number to stamp on the synced rows that this transaction writes.
@@ -12,15 +13,22 @@ export async function nextChangeNo(
   trx: Transaction<Tables>,
   orgId: string,
 ): Promise<number> {
+  // Locking the organization first rules out a deadlock with its deletion.
+  const firstChange = trx
+    .selectFrom('organizations')
+    .select(['id', sql.lit(1).as('changeNo')])
+    .where('id', '=', orgId)
+    .forKeyShare();
   const { changeNo } = await trx
     .insertInto('changeCounters')
-    .values({ orgId, changeNo: 1 })
+    .columns(['orgId', 'changeNo'])
+    .expression(firstChange)
     .onConflict(conflict =>
       conflict
         .column('orgId')
         .doUpdateSet({ changeNo: sql`change_counters.change_no + 1` }),
     )
     .returning('changeNo')
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => notFound('organization'));
   return changeNo;
 }

@@ -62,7 +62,11 @@ export async function readChanges(
   const plans =
     since === null
       ? await readOpenPlans(db, orgId)
-      : await readChangedPlans(db, orgId, since);
+      : await readChangedPlans(db, orgId, since, [
+          facilities,
+          taskGroups,
+          tasks,
+        ]);
 
   return {
     customers: customers.kept,
@@ -110,14 +114,20 @@ async function readChangedPlans(
   db: Database,
   orgId: string,
   since: number,
+  parents: Split<unknown>[],
 ): Promise<Split<PlannedTask>> {
+  const itself = sql<SqlBool>`planned_tasks.change_no > ${since}`;
   // An open plan also changes with its task and group, whose names it carries, and its facility.
+  // Finding those reads every open plan, so it is done only when one of them has changed.
+  const itselfOrParent = sql<SqlBool>`(${itself} or status = 'open' and
+    greatest(tasks.change_no, task_groups.change_no, facilities.change_no) > ${since})`;
+  const parentChanged = parents.some(
+    ({ kept, removedIds }) => kept.length + removedIds.length > 0,
+  );
   const changed = await findPlans(
     db,
     orgId,
-    sql<SqlBool>`(planned_tasks.change_no > ${since} or status = 'open') and greatest(
-      planned_tasks.change_no, tasks.change_no, task_groups.change_no, facilities.change_no
-    ) > ${since}`,
+    parentChanged ? itselfOrParent : itself,
   );
   const deleted = await db
     .selectFrom('removedPlans')
