@@ -1,15 +1,13 @@
 import { SECOND } from '@doorpost/domain';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../hooks/useRuntime';
 import { every } from '../../sync/watch';
 
 const INTERVAL = 30 * SECOND;
 
 /** Repeats `task`, so that a screen that waits for news opens by itself. */
-export function usePolling(task: () => void, enabled = true): void {
+export function usePolling(task: () => void): void {
   const { clock } = useServices();
-  useEffect(
-    () => (enabled ? every(clock, INTERVAL, task) : undefined),
-    [clock, enabled, task],
-  );
+  const onTick = useEffectEvent(task);
+  useEffect(() => every(clock, INTERVAL, () => onTick()), [clock]);
 }

@@ -32,7 +32,7 @@ export function usePurchase(): PurchaseFlow {
   useEffect(() => {
     void checkSilently();
   }, [checkSilently]);
-  usePolling(checkSilently, isUnderWay(outcome));
+  usePolling(() => isUnderWay(outcome) && checkSilently());
 
   async function start(call: BillingCall): Promise<void> {
     setOutcome(null);

@@ -35,7 +35,7 @@ export function useSignUp({ email, code }: SignIn): SignUpFlow {
     if (error) {
       form.setError('code', { message: toFailure(error).message });
     } else {
-      showToast('New code sent', email);
+      showToast('New code sent', 'The one before it no longer works.');
     }
   }
 

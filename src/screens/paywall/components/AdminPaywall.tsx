@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 import { Avatar } from '../../../components/Avatar';
+import { LegalLinks } from '../../../components/LegalLinks';
 import { Card, Row } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectOrganization } from '../../../redux/account/selectors';
@@ -24,6 +25,7 @@ export const AdminPaywall: FC = () => {
       </Card>
       <PlanHero plan={plan} failed={failed} />
       <PlanBenefits />
+      <LegalLinks />
     </PaywallFrame>
   );
 };

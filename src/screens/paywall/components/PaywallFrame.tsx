@@ -17,7 +17,7 @@ export const PaywallFrame: FC<Props> = ({ children, dock }) => {
     <Screen dock={dock}>
       <AccountHeader />
       <Body>
-        <UnsentSummary detail="Signed work is sent whenever there is a signal, even without a subscription." />
+        <UnsentSummary detail="Signed work is still sent whenever there is a signal." />
         {children}
       </Body>
     </Screen>

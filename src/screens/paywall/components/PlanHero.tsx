@@ -15,7 +15,7 @@ export const PlanHero: FC<PlanAnswer> = ({ plan, failed }) => (
           {plan?.title ?? 'Doorpost'}
         </Text>
         <Text color="onPrimary">
-          One subscription opens the app for all of you.
+          One subscription opens the app for your whole team.
         </Text>
       </View>
       <DoorpostMark />
@@ -43,7 +43,7 @@ export const PlanHero: FC<PlanAnswer> = ({ plan, failed }) => (
 );
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, maxHeight: 280 },
+  hero: { minHeight: 216 },
   top: { flexDirection: 'row', gap: theme.spacing.sm },
   price: {
     flexDirection: 'row',
