@@ -24,5 +24,9 @@ export const facilitySchema = z.object({
 });
 export type Facility = z.infer<typeof facilitySchema>;
 
+export const newFacilitySchema = facilitySchema.extend({
+  address: facilitySchema.shape.address.default(''),
+});
+
 export const facilityChangeSchema = facilitySchema.omit({ id: true }).partial();
 export type FacilityChange = z.infer<typeof facilityChangeSchema>;

@@ -18,6 +18,7 @@ test.each([
 test.each([
   ['1,500', 'ambiguous'],
   ['1.500', 'ambiguous'],
+  ['10,000', 'ambiguous'],
   ['0', 'more than 0'],
   ['-2', 'more than 0'],
   ['9999.01', '9999 at most'],

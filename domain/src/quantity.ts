@@ -14,7 +14,7 @@ export const quantitySchema = z
 
 const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 // "1,500" is one and a half in Berlin and fifteen hundred in London.
-const AMBIGUOUS = /^[1-9][.,]\d{3}$/;
+const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** A quantity as people type it, with a decimal comma or a decimal point. */
 export const typedQuantitySchema = z
@@ -23,10 +23,8 @@ export const typedQuantitySchema = z
   .trim()
   .regex(DECIMAL, { error: NOT_A_NUMBER, abort: true })
   .refine(typed => !AMBIGUOUS.test(typed), {
-    error: ({ input }) => {
-      const thousands = String(input).replace(/[.,]/, '');
-      return `${input} is ambiguous. Write ${thousands}, or use two decimals at most.`;
-    },
+    error: ({ input }) =>
+      `${input} is ambiguous. Use no thousands separator, and two decimals at most.`,
   })
   .transform(typed => Number(typed.replace(',', '.')))
   .pipe(quantitySchema);

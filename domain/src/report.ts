@@ -51,19 +51,22 @@ export const reportWorkSchema = z
   .object({
     entries: z
       .array(taskEntrySchema)
-      .max(MAX_ENTRIES, `A report holds ${MAX_ENTRIES} tasks at most.`),
+      .max(MAX_ENTRIES, `A report holds ${MAX_ENTRIES} tasks at most.`)
+      .default([]),
     consumables: z
       .array(consumableUseSchema)
       .max(
         MAX_CONSUMABLES,
         `A report holds ${MAX_CONSUMABLES} consumables at most.`,
-      ),
+      )
+      .default([]),
     plannedTasks: z
       .array(newPlanSchema)
       .max(
         MAX_PLANNED_TASKS,
         `A report plans ${MAX_PLANNED_TASKS} tasks at most.`,
-      ),
+      )
+      .default([]),
   })
   .refine(
     work =>

@@ -15,6 +15,8 @@ export const signerNameSchema = optionalText(
 
 // The PNG signature and the start of its header chunk, in base64.
 const PNG_OPENING = 'iVBORw0KGgoAAAANSUhEU';
+// Its closing chunk, in the three ways that base64 can align it.
+const PNG_CLOSING = /SUVORK5CYI|lFTkSuQmCC|JRU5ErkJgg/;
 const NOT_A_PNG = 'The signature must be a PNG image in base64.';
 
 export const signatureSchema = z.object(
@@ -30,7 +32,8 @@ export const signatureSchema = z.object(
         MAX_SIGNATURE_BASE64_LENGTH,
         'The signature image is larger than 200 KB.',
       )
-      .startsWith(PNG_OPENING, NOT_A_PNG),
+      .startsWith(PNG_OPENING, NOT_A_PNG)
+      .regex(PNG_CLOSING, NOT_A_PNG),
     signedAt: timeSchema,
   },
   'A report needs a signature.',

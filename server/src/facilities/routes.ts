@@ -2,6 +2,7 @@ import {
   facilityChangeSchema,
   facilitySchema,
   idParamsSchema,
+  newFacilitySchema,
 } from '@doorpost/domain';
 import { NO_CONTENT, type Routes } from '../http/routes';
 import { runEdit, softDelete } from '../setup/syncedRows';
@@ -18,7 +19,7 @@ export const facilityRoutes: Routes = async (app, { db, now }) => {
       schema: {
         summary: 'Register a facility; idempotent on its id',
         tags,
-        body: facilitySchema,
+        body: newFacilitySchema,
         response: { 201: facilitySchema },
       },
     },
