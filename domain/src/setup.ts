@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { idSchema, MAX_NAME_LENGTH } from './fields';
 import { optionalText, requiredText } from './text';
 
-export const customerInputSchema = z.object({
+// With an id of the client's own, saving again after a lost reply makes no second row.
+const rowInputSchema = z.object({ id: idSchema.optional() });
+
+export const customerInputSchema = rowInputSchema.extend({
   name: requiredText('the customer’s name', MAX_NAME_LENGTH),
   contactName: optionalText('the contact’s name', MAX_NAME_LENGTH).nullish(),
 });
@@ -16,7 +19,7 @@ export const customerSchema = z.object({
 });
 export type Customer = z.infer<typeof customerSchema>;
 
-export const taskGroupInputSchema = z.object({
+export const taskGroupInputSchema = rowInputSchema.extend({
   name: requiredText('the group’s name', MAX_NAME_LENGTH),
 });
 export type TaskGroupInput = z.infer<typeof taskGroupInputSchema>;
@@ -28,7 +31,7 @@ export const taskGroupSchema = z.object({
 });
 export type TaskGroup = z.infer<typeof taskGroupSchema>;
 
-export const taskInputSchema = z.object({
+export const taskInputSchema = rowInputSchema.extend({
   groupId: idSchema,
   title: requiredText('the task’s title', MAX_NAME_LENGTH),
 });

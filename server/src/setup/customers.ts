@@ -7,7 +7,7 @@ const COLUMNS = ['id', 'name', 'contactName', 'sortOrder'] as const;
 
 export async function addCustomer(
   edit: Edit,
-  { name, contactName }: CustomerInput,
+  { id, name, contactName }: CustomerInput,
 ): Promise<Customer> {
   const { trx, orgId, changeNo } = edit;
   const sortOrder = await lastPlace(edit, 'customers');
@@ -15,6 +15,7 @@ export async function addCustomer(
     .insertInto('customers')
     .values({
       orgId,
+      id,
       name,
       contactName: contactName || null,
       sortOrder,

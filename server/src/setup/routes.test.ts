@@ -19,7 +19,7 @@ describe.each([
       list === 'tasks'
         ? (await owner.post('/task-groups', { name: 'Garden' })).body.id
         : undefined;
-    const add = text => owner.post(path, { groupId, [field]: text });
+    const add = (text, id?) => owner.post(path, { id, groupId, [field]: text });
     const rows = async () =>
       (await owner.get('/sync')).body[list].toSorted(
         (one, other) => one.sortOrder - other.sortOrder,
@@ -45,6 +45,14 @@ describe.each([
       body: { [field]: 'Ärzte' },
     });
     expect(await texts()).toEqual(['A', 'B', 'C', 'Ärzte']);
+  });
+
+  test('saving a new row again under its id makes no second one', async () => {
+    const { add, texts } = await aList();
+    const id = randomUUID();
+    await add('D', id);
+    await add('D, corrected', id);
+    expect(await texts()).toEqual(['A', 'B', 'C', 'D, corrected']);
   });
 
   test.each([

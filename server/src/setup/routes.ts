@@ -13,7 +13,7 @@ import type { Dependencies } from '../dependencies';
 import { NO_CONTENT, type Routes } from '../http/routes';
 import { addCustomer, changeCustomer, deleteCustomer } from './customers';
 import { reorder, type SortedTable } from './sortOrder';
-import { runEdit, softDelete, type Edit } from './syncedRows';
+import { hasRow, runEdit, softDelete, type Edit } from './syncedRows';
 import { addTaskGroup, changeTaskGroup, deleteTaskGroup } from './taskGroups';
 import { addTask, changeTask } from './tasks';
 
@@ -69,7 +69,7 @@ export const setupRoutes: Routes = async (app, dependencies) => {
 };
 
 // The bodies have passed the list's schemas. They are cast because Fastify infers no generic type.
-function addListRoutes<Input>(
+function addListRoutes<Input extends { id?: string }>(
   app: Parameters<Routes>[0],
   { db, now }: Dependencies,
   list: SetupList<Input>,
@@ -85,8 +85,11 @@ function addListRoutes<Input>(
       },
     },
     async ({ caller, body }, reply) => {
-      const row = await runEdit(db, caller.orgId, edit =>
-        list.add(edit, body as Input),
+      const input = body as Input;
+      const row = await runEdit(db, caller.orgId, async edit =>
+        input.id && (await hasRow(edit, list.table, input.id))
+          ? list.change(edit, input.id, input)
+          : list.add(edit, input),
       );
       return reply.status(201).send(row);
     },

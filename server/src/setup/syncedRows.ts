@@ -34,6 +34,19 @@ export function runEdit<Result>(
   });
 }
 
+export async function hasRow(
+  { trx, orgId }: Edit,
+  table: SyncedTable,
+  id: string,
+): Promise<boolean> {
+  const row = await trx
+    .selectFrom(table)
+    .select('id')
+    .where(eb => eb.and({ orgId, id }))
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 export async function requireLiveRow(
   { trx, orgId }: Edit,
   table: SyncedTable,

@@ -6,13 +6,13 @@ const COLUMNS = ['id', 'name', 'sortOrder'] as const;
 
 export async function addTaskGroup(
   edit: Edit,
-  { name }: TaskGroupInput,
+  { id, name }: TaskGroupInput,
 ): Promise<TaskGroup> {
   const { trx, orgId, changeNo } = edit;
   const sortOrder = await lastPlace(edit, 'taskGroups');
   return trx
     .insertInto('taskGroups')
-    .values({ orgId, name, sortOrder, changeNo })
+    .values({ orgId, id, name, sortOrder, changeNo })
     .returning(COLUMNS)
     .executeTakeFirstOrThrow();
 }

@@ -6,14 +6,14 @@ const COLUMNS = ['id', 'groupId', 'title', 'sortOrder'] as const;
 
 export async function addTask(
   edit: Edit,
-  { groupId, title }: TaskInput,
+  { id, groupId, title }: TaskInput,
 ): Promise<TaskDefinition> {
   const { trx, orgId, changeNo } = edit;
   await requireLiveRow(edit, 'taskGroups', groupId);
   const sortOrder = await lastPlace(edit, 'tasks');
   return trx
     .insertInto('tasks')
-    .values({ orgId, groupId, title, sortOrder, changeNo })
+    .values({ orgId, id, groupId, title, sortOrder, changeNo })
     .returning(COLUMNS)
     .executeTakeFirstOrThrow();
 }

@@ -2,6 +2,7 @@ import { customerInputSchema } from '@doorpost/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { FC } from 'react';
 import { useForm } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
 import { useSaveSetupRowMutation } from '../../api/setup';
 import { Body, Card, FormInput } from '../../components/ui';
 import type { ScreenProps } from '../../types/routes';
@@ -16,6 +17,7 @@ export const CustomerFormScreen: FC<ScreenProps<'CustomerForm'>> = ({
   const form = useForm({
     resolver: zodResolver(customerInputSchema),
     defaultValues: {
+      id: customer?.id ?? uuid(),
       name: customer?.name ?? '',
       contactName: customer?.contactName ?? '',
     },

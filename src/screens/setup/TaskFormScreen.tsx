@@ -2,6 +2,7 @@ import { taskInputSchema } from '@doorpost/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { FC } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
 import { useSaveSetupRowMutation } from '../../api/setup';
 import { Body, Card, FormInput, SelectField } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
@@ -16,7 +17,11 @@ export const TaskFormScreen: FC<ScreenProps<'TaskForm'>> = ({ route }) => {
   const [saveRow] = useSaveSetupRowMutation();
   const form = useForm({
     resolver: zodResolver(taskInputSchema),
-    defaultValues: { groupId, title: task?.title ?? '' },
+    defaultValues: {
+      id: task?.id ?? uuid(),
+      groupId,
+      title: task?.title ?? '',
+    },
   });
   const groupField = useController({
     control: form.control,

@@ -2,6 +2,7 @@ import { taskGroupInputSchema } from '@doorpost/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { FC } from 'react';
 import { useForm } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
 import { useSaveSetupRowMutation } from '../../api/setup';
 import { Body, Card, FormInput } from '../../components/ui';
 import type { ScreenProps } from '../../types/routes';
@@ -16,7 +17,7 @@ export const TaskGroupFormScreen: FC<ScreenProps<'TaskGroupForm'>> = ({
   const [saveRow] = useSaveSetupRowMutation();
   const form = useForm({
     resolver: zodResolver(taskGroupInputSchema),
-    defaultValues: { name: group?.name ?? '' },
+    defaultValues: { id: group?.id ?? uuid(), name: group?.name ?? '' },
   });
 
   return (
