@@ -1,6 +1,7 @@
 import type { Organization, SignUp, User } from '@doorpost/domain';
 import type { Database } from '../db/connect';
 import { Refusal } from '../http/refusal';
+import { isSameName } from './sameName';
 import { addUser } from './users';
 
 export async function readOrganization(
@@ -45,19 +46,13 @@ export async function createOrganization(
   });
 }
 
-// Keyboards differ in the capitals and apostrophes that they put in.
-const asTyped = new Intl.Collator('en', {
-  sensitivity: 'accent',
-  ignorePunctuation: true,
-});
-
 export async function deleteOrganization(
   db: Database,
   orgId: string,
   typedName: string | undefined,
 ): Promise<void> {
   const { name } = await readOrganization(db, orgId);
-  if (!typedName || asTyped.compare(typedName, name) !== 0) {
+  if (!typedName || !isSameName(typedName, name)) {
     throw new Refusal(400, {
       code: 'invalid_input',
       message: `Type the organization’s name, ${name}, to delete it.`,

@@ -58,10 +58,13 @@ describe('an invitation', () => {
     expect(countStatuses(answers)).toEqual({ 201: 1, 409: 4 });
   });
 
-  test('gives someone who returns their old account', async () => {
+  test('gives someone who returns their old account, however the name is typed', async () => {
     const { owner, member } = await aDeactivatedMember();
-    const { email, displayName } = member;
-    const { body } = await invite(owner, { email, displayName, role: 'admin' });
+    const { body } = await invite(owner, {
+      email: member.email,
+      displayName: 'mára keller',
+      role: 'admin',
+    });
     expect(body).toMatchObject({ id: member.id, role: 'admin', active: true });
   });
 

@@ -4,6 +4,7 @@ import { endSessionsOf } from '../auth/sessions';
 import type { Database } from '../db/connect';
 import { violates } from '../db/errors';
 import { notFound, Refusal } from '../http/refusal';
+import { isSameName } from './sameName';
 
 /** Leaves out deleted accounts, which have no address. */
 function selectUsers(db: Database) {
@@ -22,14 +23,16 @@ function selectUsers(db: Database) {
     .$narrowType<{ email: NotNull }>();
 }
 
+export const EMAIL_IN_USE = new Refusal(409, {
+  code: 'email_in_use',
+  message:
+    'This address already has an active Doorpost account, and can have only one at a time.',
+});
+
 /** The database holds these rules, so they also hold between simultaneous requests. */
 function refuseBrokenRule(error: unknown): never {
   if (violates(error, 'users_active_email')) {
-    throw new Refusal(409, {
-      code: 'email_in_use',
-      message:
-        'This address already has an active Doorpost account, and can have only one at a time.',
-    });
+    throw EMAIL_IN_USE;
   }
   if (violates(error, 'owner_is_active_admin')) {
     throw new Refusal(409, {
@@ -56,14 +59,15 @@ export function findActiveUser(
     .executeTakeFirst();
 }
 
-export function findDeactivatedUser(
+export async function findDeactivatedUser(
   db: Database,
   orgId: string,
   { email, displayName }: Invitation,
 ): Promise<User | undefined> {
-  return selectUsers(db)
-    .where(eb => eb.and({ orgId, email, displayName, active: false }))
-    .executeTakeFirst();
+  const former = await selectUsers(db)
+    .where(eb => eb.and({ orgId, email, active: false }))
+    .execute();
+  return former.find(user => isSameName(user.displayName, displayName));
 }
 
 export function listUsers(db: Database, orgId: string): Promise<User[]> {
