@@ -22,6 +22,14 @@ test('no answer may be cached', async () => {
   expect(headers.get('cache-control')).toBe('no-store');
 });
 
+test('a request without a body may still name a content type', async () => {
+  const { token } = await anOwner();
+  const client = clientFor(token, {
+    headers: { 'content-type': 'application/json' },
+  });
+  expect((await client.post('/auth/sign-out')).status).toBe(204);
+});
+
 test('a large answer is compressed', async () => {
   const { headers } = await clientFor().get('/openapi.json');
   expect(headers.get('content-encoding')).toBe('gzip');

@@ -15,6 +15,7 @@ import { billingRoutes } from './billing/routes';
 import type { Dependencies } from './dependencies';
 import { facilityRoutes } from './facilities/routes';
 import { geoRoutes } from './geo/routes';
+import { ignoreTypeOfEmptyBody } from './http/emptyBody';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { healthRoutes } from './http/health';
 import { withoutErrorDetails } from './http/logging';
@@ -72,6 +73,7 @@ export async function buildApp(
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  app.addHook('onRequest', ignoreTypeOfEmptyBody);
   app.addHook('onRequest', guardAccess(dependencies));
   app.addHook('onRequest', guardSubscription(dependencies));
   for (const routes of FEATURES) {
