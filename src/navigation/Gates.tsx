@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import type { FC, ReactElement } from 'react';
+import { useState, type FC, type ReactElement } from 'react';
 import { Screen } from '../components/ui';
 import { useNow } from '../hooks/useNow';
 import { useAppSelector } from '../hooks/useStore';
@@ -52,13 +52,23 @@ const SCREENS: Record<Exclude<Gate, 'starting'>, ReactElement> = {
 
 export const Gates: FC = () => {
   const now = useNow();
-  const gate = useAppSelector(state => selectGate(state, now));
+  const dueGate = useAppSelector(state => selectGate(state, now));
+  const [writing, setWriting] = useState(false);
+  // A subscription that lapses waits for the report in hand: a customer may be signing it.
+  const lapsed = dueGate === 'paywall' || dueGate === 'reconnect';
+  const gate = lapsed && writing ? 'open' : dueGate;
 
   if (gate === 'starting') {
     return <Screen />;
   }
   return (
-    <NavigationContainer>
+    <NavigationContainer
+      onStateChange={state =>
+        setWriting(
+          state?.routes.some(({ name }) => name === 'ReportEditor') ?? false,
+        )
+      }
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Group navigationKey={gate}>{SCREENS[gate]}</Stack.Group>
       </Stack.Navigator>

@@ -11,10 +11,13 @@ export type Point = readonly [x: number, y: number];
 export type Stroke = readonly Point[];
 
 /** A task as the editor offers it, from the task list or from an earlier plan. */
-export type OfferedTask = Pick<
+export interface OfferedTask extends Pick<
   TaskEntry,
   'taskDefinitionId' | 'title' | 'groupName' | 'fromPlannedTaskId'
->;
+> {
+  /** The task's id, so that a tick stays put when a plan comes or goes. A task's second plan goes by its own id. */
+  key: string;
+}
 
 export interface DraftConsumable {
   id: string;
@@ -46,8 +49,8 @@ export interface Draft extends TagRead, Site {
   userId: string;
   startedAt: string;
   fix: Fix | null;
-  /** By `entryKey`. */
-  entries: Record<string, TaskEntry>;
+  /** By `key`. */
+  entries: Record<string, TaskEntry & OfferedTask>;
   consumables: DraftConsumable[];
   plans: DraftPlan[];
   signerType: SignerType;

@@ -3,6 +3,7 @@ import {
   aPhoneOf,
   aSentReport,
   anOrganization,
+  catalogOf,
   see,
   signAndSubmit,
   tap,
@@ -145,6 +146,19 @@ test('a planned task is offered once, so that it cannot be billed twice', async 
   expect(await screen.findAllByRole('checkbox', { name: BULBS })).toHaveLength(
     1,
   );
+});
+
+test('a tick closes a plan for its task that arrives afterwards', async () => {
+  const { org, phone } = await anEditorWithATick();
+  await aSentReport(org, { plans: [org.tasks.bulbs] });
+  await phone.leaveAndReturn();
+  await see('Planned');
+  expect(await task(BULBS)).toBeChecked();
+
+  await signAndSubmit();
+
+  await untilReportsArrive(org, 2);
+  expect((await catalogOf(org)).plannedTasks).toEqual([]);
 });
 
 test('a group folds away and still counts its ticks', async () => {

@@ -1,4 +1,4 @@
-import { HOUR } from '@doorpost/domain';
+import { DAY, HOUR } from '@doorpost/domain';
 import { screen } from '@testing-library/react-native';
 import {
   addFacility,
@@ -10,7 +10,13 @@ import {
   type,
   untilReportsArrive,
 } from '../support';
-import { anEditorWithATick, BULBS } from './editorSteps';
+import {
+  addConsumable,
+  anEditorWithATick,
+  BULBS,
+  HEDGE,
+  plan,
+} from './editorSteps';
 
 const JUST_EXPIRED = 12 * HOUR + 1;
 
@@ -73,6 +79,33 @@ describe('the signer does not have to sign twice', () => {
     await tap('Submit');
 
     expect(await untilReportsArrive(org)).toHaveLength(1);
+  });
+
+  test('after a change to nothing that they confirmed', async () => {
+    const { org } = await anEditorWithATick();
+    await sign();
+    await tap('Back');
+    await addConsumable('', '');
+    await plan(HEDGE);
+
+    await tap('Sign & submit');
+    await tap('Submit');
+
+    expect(await untilReportsArrive(org)).toHaveLength(1);
+  });
+
+  test('after the subscription lapsed while they signed', async () => {
+    const { org, phone } = await anEditorWithATick();
+    await sign();
+    await phone.goOffline();
+    await phone.passTime(8 * DAY);
+    await tap('Submit');
+
+    phone.holdTag(org.facility);
+    await tap('Scan');
+    await tap('Submit');
+
+    expect(await screen.findByText('Report submitted')).toBeOnTheScreen();
   });
 
   test('after the app was killed before Submit', async () => {

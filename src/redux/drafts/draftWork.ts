@@ -6,11 +6,7 @@ import {
   type TaskEntry,
 } from '@doorpost/domain';
 import { firstMessage } from '../../text/words';
-import type { Draft, DraftConsumable, OfferedTask } from '../../types/draft';
-
-/** A task can be planned more than once, so a planned entry goes by its plan. */
-export const entryKey = (task: OfferedTask): string =>
-  task.fromPlannedTaskId ?? task.taskDefinitionId;
+import type { Draft, DraftConsumable } from '../../types/draft';
 
 const isReported = (entry: TaskEntry): boolean =>
   entry.done || entry.comment.trim() !== '';
@@ -29,6 +25,14 @@ export function consumableError(
 ): string | undefined {
   const { error } = typedConsumableSchema.shape[field].safeParse(row[field]);
   return error && isFilledIn(row) ? firstMessage(error) : undefined;
+}
+
+/** What the signer is shown, in a form that can be compared. */
+export function confirmedPart(draft: Draft): string {
+  return JSON.stringify([
+    Object.values(draft.entries).filter(isReported),
+    draft.consumables.filter(isFilledIn),
+  ]);
 }
 
 export function isEmptyDraft(draft: Draft): boolean {

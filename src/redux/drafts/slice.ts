@@ -15,7 +15,7 @@ import type {
 } from '../../types/draft';
 import { itemStored } from '../queue/slice';
 import { sessionEnded, workLoaded } from '../session/slice';
-import { entryKey, isEmptyDraft } from './draftWork';
+import { confirmedPart, isEmptyDraft } from './draftWork';
 
 interface DraftsState {
   byId: Record<string, Draft>;
@@ -47,8 +47,11 @@ function clearSignature(draft: Draft): void {
 /** A signature confirms the work as it stood, so changing the work clears it. */
 function editWork<Change>(edit: Edit<Change>) {
   return editDraft<Change>((draft, change) => {
+    const confirmed = confirmedPart(draft);
     edit(draft, change);
-    clearSignature(draft);
+    if (confirmedPart(draft) !== confirmed) {
+      clearSignature(draft);
+    }
   });
 }
 
@@ -107,7 +110,7 @@ const slice = createSlice({
       Object.assign(draft, site);
     }),
     entryEdited: editWork<EntryEdit>((draft, { task, newId, change }) => {
-      const key = entryKey(task);
+      const { key } = task;
       draft.entries[key] = {
         id: newId,
         done: false,
@@ -123,10 +126,10 @@ const slice = createSlice({
     consumableRemoved: editWork<{ id: string }>((draft, { id }) => {
       draft.consumables = draft.consumables.filter(row => row.id !== id);
     }),
-    planEdited: editWork<{ plan: DraftPlan }>((draft, { plan }) =>
+    planEdited: editDraft<{ plan: DraftPlan }>((draft, { plan }) =>
       putRow(draft.plans, plan),
     ),
-    planRemoved: editWork<{ id: string }>((draft, { id }) => {
+    planRemoved: editDraft<{ id: string }>((draft, { id }) => {
       draft.plans = draft.plans.filter(plan => plan.id !== id);
     }),
     signerEdited: editDraft<{

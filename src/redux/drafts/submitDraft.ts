@@ -2,15 +2,15 @@ import {
   isTagReadValid,
   SCAN_AGAIN,
   signedReportSchema,
-  type PlannedTask,
-  type SignedReport,
 } from '@doorpost/domain';
 import { firstMessage } from '../../text/words';
 import type { Draft } from '../../types/draft';
 import { selectUserName } from '../account/selectors';
+import { selectOpenPlans } from '../catalog/selectors';
 import type { Thunk } from '../thunk';
 import { enqueue } from '../queue/thunks';
 import { checkWork } from './draftWork';
+import { plansOf, reportOf, withPlan } from './signedReport';
 
 export interface SubmitProblem {
   message: string;
@@ -29,23 +29,6 @@ export function checkTagRead(draft: Draft, now: number): SubmitProblem | null {
     : { message: SCAN_AGAIN, needsScan: true };
 }
 
-function plansOf(
-  draft: Draft,
-  report: SignedReport,
-  plannedByName: string,
-): PlannedTask[] {
-  return draft.plans.map(plan => ({
-    ...plan,
-    ...report.plannedTasks.find(({ id }) => id === plan.id),
-    facilityId: report.facilityId,
-    status: 'open',
-    createdInReportId: report.id,
-    closedInReportId: null,
-    plannedByName,
-    plannedAt: report.submittedAt,
-  }));
-}
-
 /** Turns a draft into a queued report. Gives null only once that report is in storage. */
 export const submitDraft =
   (draft: Draft, pngBase64: string): Thunk<Promise<SubmitProblem | null>> =>
@@ -60,35 +43,25 @@ export const submitDraft =
       return { message: checked.message };
     }
 
-    const submittedAt = new Date(now).toISOString();
-    const {
-      id,
-      userId,
-      facilityName,
-      customerName,
-      signerType,
-      signerName,
-      signedAt,
-      fix,
-    } = draft;
-    const { data: report, error } = signedReportSchema.safeParse({
-      ...draft,
-      ...checked.work,
-      submittedAt,
-      deviceLat: fix?.latitude,
-      deviceLng: fix?.longitude,
-      deviceAccuracy: fix?.accuracy,
-      signature: {
-        signerType,
-        signerName,
+    const openPlans = selectOpenPlans(getState()).filter(
+      plan => plan.facilityId === draft.facilityId,
+    );
+    const entries = checked.work.entries.map(entry =>
+      withPlan(entry, openPlans),
+    );
+    const { data: report, error } = signedReportSchema.safeParse(
+      reportOf(
+        draft,
+        { ...checked.work, entries },
         pngBase64,
-        signedAt: signedAt ?? submittedAt,
-      },
-    });
+        new Date(now).toISOString(),
+      ),
+    );
     if (error) {
       return { message: firstMessage(error) };
     }
 
+    const { id, userId, facilityName, customerName } = draft;
     const plans = plansOf(draft, report, selectUserName(getState()));
     try {
       await dispatch(

@@ -37,14 +37,16 @@ export const renewDraft =
   (dispatch, getState) => {
     const draft = selectDraft(getState(), draftId);
     const facility = selectFacilityByTag(getState(), tagRead.tagUid);
-    // A facility that was deleted meanwhile is still known by the draft's own tag.
-    const isOwnTag = facility
-      ? facility.id === draft?.facilityId
-      : tagRead.tagUid === draft?.tagUid;
-    if (!isOwnTag) {
+    const isFacilitysTag =
+      facility !== undefined && facility.id === draft?.facilityId;
+    // A facility that the server lacks, deleted or not yet accepted, goes by the draft's own tag.
+    const isOnServer = getState().catalog.facilities.some(
+      ({ id }) => id === draft?.facilityId,
+    );
+    if (!isFacilitysTag && (isOnServer || tagRead.tagUid !== draft?.tagUid)) {
       return false;
     }
-    if (facility) {
+    if (isFacilitysTag) {
       dispatch(
         draftMoved({ draftId, site: selectSiteOf(getState(), facility) }),
       );

@@ -1,6 +1,5 @@
 import type { PlannedTask } from '@doorpost/domain';
 import type { GroupWithTasks } from '../../redux/catalog/selectors';
-import { entryKey } from '../../redux/drafts/draftWork';
 import type { OfferedTask } from '../../types/draft';
 
 export interface TaskSection {
@@ -11,13 +10,14 @@ export interface TaskSection {
 
 export const PLANNED_SECTION = 'planned';
 
-function offerPlan({
-  id,
-  taskDefinitionId,
-  title,
-  groupName,
-}: PlannedTask): OfferedTask {
-  return { taskDefinitionId, title, groupName, fromPlannedTaskId: id };
+function offerPlans(plans: PlannedTask[]): OfferedTask[] {
+  return plans.map(({ id, taskDefinitionId, title, groupName }) => {
+    const first = plans.find(
+      plan => plan.taskDefinitionId === taskDefinitionId,
+    );
+    const key = first?.id === id ? taskDefinitionId : id;
+    return { key, taskDefinitionId, title, groupName, fromPlannedTaskId: id };
+  });
 }
 
 /**
@@ -35,6 +35,7 @@ export function offerTasks(
     tasks: group.tasks
       .filter(task => !plannedIds.has(task.id))
       .map(task => ({
+        key: task.id,
         taskDefinitionId: task.id,
         title: task.title,
         groupName: group.name,
@@ -44,13 +45,15 @@ export function offerTasks(
   const planned = {
     id: PLANNED_SECTION,
     title: 'From earlier visits',
-    tasks: plans.map(offerPlan),
+    tasks: offerPlans(plans),
   };
   return [planned, ...sections].filter(section => section.tasks.length > 0);
 }
 
 export function keysOf(sections: TaskSection[]): Set<string> {
-  return new Set(sections.flatMap(section => section.tasks.map(entryKey)));
+  return new Set(
+    sections.flatMap(section => section.tasks.map(task => task.key)),
+  );
 }
 
 /** Entries whose task or plan has gone since they were ticked. They are still signed, so they show. */

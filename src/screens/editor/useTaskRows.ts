@@ -5,7 +5,6 @@ import {
   selectOpenPlans,
   selectTaskGroups,
 } from '../../redux/catalog/selectors';
-import { entryKey } from '../../redux/drafts/draftWork';
 import type { EditorRow } from './editorRow';
 import {
   keysOf,
@@ -42,9 +41,7 @@ export function useTaskRows(draftId: string): EditorRow[] {
   const offered = useMemo(() => offerTasks(groups, plans), [groups, plans]);
   const offeredKeys = useMemo(() => keysOf(offered), [offered]);
   const stranded = useDraftValue(draftId, draft =>
-    Object.values(draft.entries).filter(
-      entry => !offeredKeys.has(entryKey(entry)),
-    ),
+    Object.values(draft.entries).filter(entry => !offeredKeys.has(entry.key)),
   );
 
   return useMemo(() => {
@@ -57,7 +54,7 @@ export function useTaskRows(draftId: string): EditorRow[] {
         setOpened(others => ({ ...others, [section.id]: !open }));
       const taskRows = section.tasks.map((task, index): EditorRow => ({
         type: 'task',
-        id: entryKey(task),
+        id: task.key,
         task,
         note: plans.find(plan => plan.id === task.fromPlannedTaskId)?.note,
         last: index === section.tasks.length - 1,

@@ -19,23 +19,19 @@ export const ScanScreen: FC<ScreenProps<'Scan'>> = ({ navigation, route }) => {
   );
   const [unmatched, setUnmatched] = useState<TagRead | null>(null);
 
-  const start = (tagRead: TagRead): void => {
-    const draftId = dispatch(openDraft(tagRead));
-    return draftId
-      ? navigation.replace('ReportEditor', { draftId })
-      : setUnmatched(tagRead);
-  };
-
-  const renew = (draftId: string, tagRead: TagRead): void =>
-    dispatch(renewDraft(draftId, tagRead))
-      ? navigation.goBack()
-      : setUnmatched(tagRead);
-
   const handleRead = async (tagRead: TagRead): Promise<void> => {
     await lookUp(tagRead);
     // The user may have left during the look-up.
-    if (navigation.isFocused()) {
-      return renewDraftId ? renew(renewDraftId, tagRead) : start(tagRead);
+    if (!navigation.isFocused()) {
+      return;
+    }
+    const openedId = !renewDraftId && dispatch(openDraft(tagRead));
+    if (openedId) {
+      navigation.replace('ReportEditor', { draftId: openedId });
+    } else if (renewDraftId && dispatch(renewDraft(renewDraftId, tagRead))) {
+      navigation.goBack();
+    } else {
+      setUnmatched(tagRead);
     }
   };
 

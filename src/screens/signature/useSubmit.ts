@@ -59,7 +59,11 @@ export function useSubmit(draft: Draft, onSubmitted: () => void): Submit {
       .catch(() => null);
     const found = png ? await dispatch(submitDraft(draft, png)) : NOT_CAPTURED;
     setBusy(false);
-    return found ? setProblem(found) : onSubmitted();
+    if (found) {
+      setProblem(found);
+    } else {
+      onSubmitted();
+    }
   }
 
   return { paperRef, submit, busy, problem, ...(tried && errors) };

@@ -98,7 +98,7 @@ function aPhone() {
       phone.dispatch(openDraft(phone.tagReadOf(facility))),
 
     tick(draftId, { comment = '', planId = null } = {}) {
-      const task = { ...TASK_NAMES, fromPlannedTaskId: planId };
+      const task = { ...TASK_NAMES, key: TASK.id, fromPlannedTaskId: planId };
       phone.dispatch(
         entryEdited({
           draftId,

@@ -5,11 +5,11 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import {
   Card,
   Field,
+  FieldError,
   IconButton,
   Input,
   InputField,
   SelectField,
-  Text,
 } from '../../../components/ui';
 import { useDraftValue } from '../../../hooks/useDraftValue';
 import { useAppDispatch } from '../../../hooks/useStore';
@@ -102,11 +102,7 @@ export const ConsumableCard = memo<Props>(({ draftId, id, showErrors }) => {
           onPress={() => dispatch(consumableRemoved({ draftId, id }))}
         />
       </View>
-      {quantityError && (
-        <Text variant="detail" color="danger" role="alert">
-          {quantityError}
-        </Text>
-      )}
+      {quantityError && <FieldError text={quantityError} />}
     </Card>
   );
 });

@@ -4,7 +4,6 @@ import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill, Text, Touchable } from '../../../components/ui';
 import { useDraftValue } from '../../../hooks/useDraftValue';
-import { entryKey } from '../../../redux/drafts/draftWork';
 import { theme } from '../../../theme';
 import { PLANNED_SECTION, type TaskSection } from '../taskSections';
 import { CardSlice } from './CardSlice';
@@ -26,8 +25,7 @@ export const SectionHeading: FC<Props> = ({
     useDraftValue(
       draftId,
       draft =>
-        section.tasks.filter(task => draft.entries[entryKey(task)]?.done)
-          .length,
+        section.tasks.filter(task => draft.entries[task.key]?.done).length,
     ) ?? 0;
   const Chevron = open ? ChevronUp : ChevronDown;
 

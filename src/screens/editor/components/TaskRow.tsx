@@ -14,7 +14,6 @@ import {
 } from '../../../components/ui';
 import { useDraftValue } from '../../../hooks/useDraftValue';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { entryKey } from '../../../redux/drafts/draftWork';
 import { entryEdited } from '../../../redux/drafts/slice';
 import { theme } from '../../../theme';
 import type { OfferedTask } from '../../../types/draft';
@@ -32,7 +31,7 @@ interface Props {
 export const TaskRow = memo<Props>(({ draftId, task, note, last }) => {
   const dispatch = useAppDispatch();
   const { done = false, comment = '' } =
-    useDraftValue(draftId, draft => draft.entries[entryKey(task)]) ?? {};
+    useDraftValue(draftId, draft => draft.entries[task.key]) ?? {};
   const [commenting, setCommenting] = useState(false);
   const planned = task.fromPlannedTaskId !== null;
 

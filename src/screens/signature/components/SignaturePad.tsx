@@ -53,7 +53,12 @@ export const SignaturePad: FC<Props> = ({
       onPenDown();
       extend(touch);
     },
-    onUpdate: extend,
+    onUpdate: touch => {
+      // With a hand resting on the pad, the position is the average of both touches.
+      if (touch.numberOfPointers < 2) {
+        extend(touch);
+      }
+    },
     onFinalize: () => {
       onStroke(points.current);
       points.current = [];
