@@ -6,7 +6,13 @@ import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, Touchable, useDockStyle, type Icon } from '../components/ui';
+import {
+  TAB_ROLE,
+  Text,
+  Touchable,
+  useDockStyle,
+  type Icon,
+} from '../components/ui';
 import { theme } from '../theme';
 import type { TabRoutes } from '../types/routes';
 
@@ -28,7 +34,7 @@ export const TabDock: FC<BottomTabBarProps> = ({ state, navigation }) => (
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={selected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={title}

@@ -1,5 +1,6 @@
 import type { FC, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -20,11 +21,7 @@ export const Field: FC<FieldProps & { children: ReactNode }> = ({
   <View style={[styles.field, style]}>
     <Text variant="label">{label}</Text>
     {children}
-    {error ? (
-      <Text variant="detail" color="danger" role="alert" aria-live="polite">
-        {error}
-      </Text>
-    ) : null}
+    {error ? <FieldError text={error} /> : null}
     {hint && !error ? <Text variant="note">{hint}</Text> : null}
   </View>
 );

@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type FC } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { FC } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { theme, type Tone } from '../../theme';
 import type { Icon } from './icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   text: string;
@@ -23,11 +24,7 @@ export const Notice: FC<Props> = ({
   const { text: color, fill } = theme.tones[tone];
   const isFailure = tone === 'failed';
 
-  useEffect(() => {
-    if (isFailure) {
-      AccessibilityInfo.announceForAccessibility(text);
-    }
-  }, [isFailure, text]);
+  useAnnouncement(isFailure ? text : null);
 
   return (
     <View style={[styles.notice, { backgroundColor: fill }]}>

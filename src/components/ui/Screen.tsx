@@ -5,6 +5,7 @@ import { theme } from '../../theme';
 import { Column } from './Column';
 import { PageWash } from './PageWash';
 import { useDockStyle } from './useDockStyle';
+import { useKeyboardCrowds } from './useKeyboardCrowds';
 
 interface Props {
   children?: ReactNode;
@@ -15,8 +16,11 @@ interface Props {
 export const Screen: FC<Props> = ({ children, dock }) => {
   const { top, left, right } = useSafeAreaInsets();
   const dockStyle = useDockStyle();
+  const showsDock = !useKeyboardCrowds() && Boolean(dock);
   // The keyboard covers the home bar, so the dock needs no room for it then.
-  const keyboardOffset = dock ? theme.spacing.md - dockStyle.paddingBottom : 0;
+  const keyboardOffset = showsDock
+    ? theme.spacing.md - dockStyle.paddingBottom
+    : 0;
 
   return (
     <View style={styles.screen}>
@@ -35,7 +39,7 @@ export const Screen: FC<Props> = ({ children, dock }) => {
         >
           {children}
         </View>
-        {dock ? (
+        {showsDock ? (
           <View style={dockStyle}>
             <Column style={styles.actions}>{dock}</Column>
           </View>

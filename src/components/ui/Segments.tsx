@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../theme';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TAB_ROLE, Touchable } from './Touchable';
 
 interface Props<Value> {
   /** Tabs switch what is shown. Radios are an answer. */
@@ -36,7 +36,7 @@ export function Segments<Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role={kind}
+            role={kind === 'tab' ? TAB_ROLE : kind}
             {...(kind === 'tab'
               ? { 'aria-selected': chosen }
               : { 'aria-checked': chosen })}

@@ -3,10 +3,15 @@ import type { ScrollViewProps, ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '../../theme';
 import { ColumnStyleContext } from './Column';
-import { useRevealFocusedField } from './useRevealFocusedField';
+import {
+  useRevealFocusedField,
+  type RevealProps,
+} from './useRevealFocusedField';
 
 /** The props of a screen's scrolling body, be it a ScrollView or a FlatList. */
-export function useBodyScroll(contentStyle?: ViewStyle): ScrollViewProps {
+export function useBodyScroll(
+  contentStyle?: ViewStyle,
+): ScrollViewProps & RevealProps {
   const { bottom } = useSafeAreaInsets();
   const column = useContext(ColumnStyleContext);
   return {
