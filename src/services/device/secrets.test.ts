@@ -1,3 +1,4 @@
+import { Platform, Settings } from 'react-native';
 import * as keychain from 'react-native-keychain';
 import { deviceSecrets } from './secrets';
 
@@ -19,6 +20,24 @@ jest.mock('react-native-keychain', () => {
     }),
   };
 });
+
+jest.mock('react-native/Libraries/Settings/Settings', () => {
+  const values = {};
+  return {
+    default: {
+      get: key => values[key],
+      set: change => Object.assign(values, change),
+    },
+  };
+});
+
+if (Platform.OS === 'ios') {
+  test('an item that a deleted install left behind is not read', async () => {
+    await deviceSecrets.write('token');
+    Settings.set({ hasKeychainItem: undefined });
+    expect(await deviceSecrets.read()).toBeNull();
+  });
+}
 
 test('a secret is read back', async () => {
   await deviceSecrets.write('token');

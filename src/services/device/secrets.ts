@@ -1,3 +1,4 @@
+import { Platform, Settings } from 'react-native';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -9,8 +10,16 @@ import type { SecretStore } from '../secrets';
 
 const service = 'app.doorpost.session';
 
+// iOS keeps the keychain when the app is deleted, but not its settings. Without this mark, a
+// reinstalled app would open as its last user.
+const WRITTEN_BY_THIS_INSTALL = 'hasKeychainItem';
+const isIos = Platform.OS === 'ios';
+
 export const deviceSecrets: SecretStore = {
   async read() {
+    if (isIos && !Settings.get(WRITTEN_BY_THIS_INSTALL)) {
+      return null;
+    }
     const item = await getGenericPassword({ service });
     return item ? item.password : null;
   },
@@ -23,6 +32,9 @@ export const deviceSecrets: SecretStore = {
     });
     if (!stored) {
       throw new Error('The keychain did not store the secret.');
+    }
+    if (isIos) {
+      Settings.set({ [WRITTEN_BY_THIS_INSTALL]: true });
     }
   },
   async clear() {
