@@ -15,7 +15,7 @@ export interface Member extends User {
   backend: BackendUrls;
 }
 
-export interface OwnerOptions {
+interface OwnerOptions {
   email?: string;
   displayName?: string;
   organizationName?: string;

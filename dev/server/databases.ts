@@ -47,7 +47,7 @@ function createDatabase(name: string): Promise<void> {
   );
 }
 
-export interface ThrowawayDatabase {
+interface ThrowawayDatabase {
   url: string;
   drop(): Promise<void>;
 }

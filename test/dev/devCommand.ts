@@ -19,7 +19,7 @@ export async function aMissingDatabase() {
 export async function aTakenPort() {
   const server = createServer(socket => socket.destroy());
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void server.close());
+  onTestFinished(() => server.close());
   return server.address().port;
 }
 

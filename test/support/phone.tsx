@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { LINDEN_COURT } from '../../dev/demo/places';
 import { screenOf } from '../../dev/preview/devices';
 import { createStandIns } from '../../dev/standIns';
+import { settingsFor } from '../../dev/standIns/settings';
 import { App } from '../../src/App';
 import { writeCredentials } from '../../src/storage/credentials';
 import { tap, type, untilHome } from './actions';
@@ -42,12 +43,7 @@ export async function aPhone({
 
   const size = { ...screenOf(device, landscape), scale: 2, fontScale: 1 };
   const metrics = { insets: INSETS, frame: { x: 0, y: 0, ...size } };
-  const settings = {
-    serverUrl: link.url,
-    termsUrl: 'https://doorpost.example/terms',
-    privacyUrl: 'https://doorpost.example/privacy',
-    version: '1.0.0',
-  };
+  const settings = settingsFor(link.url);
 
   const phone = {
     ...services,

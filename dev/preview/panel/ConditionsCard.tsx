@@ -11,7 +11,7 @@ const CHOICES: { [Key in Condition]: Record<World[Key], string> } = {
   connection: {
     online: 'Online',
     offline: 'Offline',
-    serverSilent: 'Server does not answer',
+    serverSilent: 'Server silent',
   },
   nfc: { on: 'On', off: 'Switched off', unsupported: 'Not built in' },
   position: {
@@ -20,9 +20,9 @@ const CHOICES: { [Key in Condition]: Record<World[Key], string> } = {
     poor: 'Poor fix',
     noSignal: 'No signal',
     off: 'Switched off',
-    denied: 'Permission refused',
-    approximate: 'Approximate only',
-    mocked: 'Faked by another app',
+    denied: 'No permission',
+    approximate: 'Approximate',
+    mocked: 'Mocked',
   },
   storage: { working: 'Working', full: 'Full', unreadable: 'Cannot be read' },
   store: STORE_STATES,

@@ -1,9 +1,9 @@
-import { version } from '../../../package.json';
 import { App } from '../../../src/App';
-import type { BuildSettings, Services } from '../../../src/services';
+import type { Services } from '../../../src/services';
 import { createStandIns, type StandIns } from '../../standIns';
 import { createFakeFiles } from '../../standIns/files';
 import { createFakeSecrets } from '../../standIns/secrets';
+import { settingsFor } from '../../standIns/settings';
 import { createFakeStorage } from '../../standIns/storage';
 import { mount } from '../mount';
 import { changeWorld } from '../world';
@@ -42,12 +42,7 @@ const services: Services = {
   signatureCapture: canvasCapture,
 };
 
-const settings: BuildSettings = {
-  serverUrl: `${window.location.origin}/api`,
-  termsUrl: 'https://doorpost.example/terms',
-  privacyUrl: 'https://doorpost.example/privacy',
-  version,
-};
+const settings = settingsFor(`${window.location.origin}/api`);
 
 mount(
   <>
