@@ -6,22 +6,17 @@ export const TINY_SIGNATURE =
 
 /** Jest draws no pixels, so this gives a fixed image. The preview renders the real pad. */
 export interface FakeSignatureCapture extends SignatureCapture {
-  setImage(pngBase64: string): void;
   setFailing(failing: boolean): void;
 }
 
 export function createFakeSignatureCapture(): FakeSignatureCapture {
-  let image = TINY_SIGNATURE;
   let failing = false;
   return {
     async toPngBase64() {
       if (failing) {
         throw new Error('Signature capture is switched to failing.');
       }
-      return image;
-    },
-    setImage(next) {
-      image = next;
+      return TINY_SIGNATURE;
     },
     setFailing(next) {
       failing = next;
