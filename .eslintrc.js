@@ -117,9 +117,11 @@ module.exports = {
       rules: { 'no-restricted-imports': ['error', ...NEVER_IN_SRC] },
     },
     {
-      files: ['server/**'],
-      rules: { 'react-hooks/rules-of-hooks': 'off' },
+      // The Scene type gives these their types.
+      files: ['dev/screenshots/scenes/*'],
+      rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
     },
+    { files: ['server/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
     {
       files: ['{test,server/test}/**/*.{js,ts,tsx}'],
       env: { jest: true, node: true },

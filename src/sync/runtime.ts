@@ -61,6 +61,7 @@ export function createRuntime(
     pull,
     callBilling,
     async start() {
+      sender.start();
       watchers = [
         watchTriggers(store, services, sender, pull),
         watchPurchase(store, services.clock, callBilling),

@@ -16,6 +16,7 @@ export interface Sender {
   sendDue(): void;
   /** Gives every queued item one try ahead of its schedule. */
   sendNow(): void;
+  start(): void;
   stop(): void;
 }
 
@@ -26,7 +27,7 @@ export function createSender(
 ): Sender {
   const hurriedIds = new Set<string>();
   let sending = false;
-  let stopped = false;
+  let stopped = true;
   let cancelTimer = (): void => {};
 
   function sendableItems(): QueueItem[] {
@@ -90,6 +91,9 @@ export function createSender(
         hurriedIds.add(item.id),
       );
       void sendDue();
+    },
+    start() {
+      stopped = false;
     },
     stop() {
       stopped = true;

@@ -66,8 +66,9 @@ export const SignaturePad: FC<Props> = ({
     },
   });
 
-  // On a phone held sideways, the whole pad must still fit between the header and the dock.
-  const maxWidth = window.height * 0.45 * (WIDTH / HEIGHT);
+  // Held sideways, a pad of the full width would not fit between the header and the dock.
+  const maxHeight = Math.max(window.height * 0.29, 160);
+  const maxWidth = maxHeight * (WIDTH / HEIGHT);
   const ink = dryInk + wetInk;
 
   return (
