@@ -5,6 +5,7 @@ import {
   type ReportFilter,
   type ReportOrder,
   type ReportPage,
+  type ReportRevision,
   type ReportTotals,
 } from '@doorpost/domain';
 import type { ApiClient, ApiRequest } from './client';
@@ -12,17 +13,9 @@ import { serverApi } from './serverApi';
 
 export type ListQuery = ReportFilter & ReportOrder;
 
-interface Revision {
-  revision: number;
-}
-
 const reportsApi = serverApi.injectEndpoints({
   endpoints: build => ({
-    reports: build.infiniteQuery<
-      ReportPage & Revision,
-      ListQuery,
-      string | null
-    >({
+    reports: build.infiniteQuery<ReportPage, ListQuery, string | null>({
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: page => page.nextCursor,
@@ -33,7 +26,7 @@ const reportsApi = serverApi.injectEndpoints({
       }),
       providesTags: ['Reports'],
     }),
-    reportTotals: build.query<ReportTotals & Revision, ReportFilter>({
+    reportTotals: build.query<ReportTotals, ReportFilter>({
       query: params => ({ url: '/reports/totals', params }),
       providesTags: ['Reports'],
     }),
@@ -64,7 +57,7 @@ const REVISION_TIMEOUT = 5 * SECOND;
 
 /** A number that changes whenever the reports do, or null if the server cannot be asked. */
 export async function fetchRevision(client: ApiClient): Promise<number | null> {
-  const { data } = await client.request<Revision>({
+  const { data } = await client.request<ReportRevision>({
     url: '/reports/revision',
     timeout: REVISION_TIMEOUT,
   });
