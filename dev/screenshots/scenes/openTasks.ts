@@ -7,7 +7,44 @@ async function openList(phone: BrowserPhone): Promise<void> {
   await phone.see('oldest first');
 }
 
-export const scenes: Scene[] = [
+/** Starts the app again without its stored lists, as after a failed read. */
+async function openUncached(
+  phone: BrowserPhone,
+  sync: 'stall' | 'drop',
+): Promise<void> {
+  await openList(phone);
+  await phone[sync]('GET /sync');
+  await phone.page.evaluate(() => {
+    for (const key of Object.keys(sessionStorage)) {
+      if (key.includes('cache/catalog')) {
+        sessionStorage.removeItem(key);
+      }
+    }
+  });
+  await phone.restart();
+  await phone.tap('Open tasks');
+}
+
+const uncachedScenes: Scene[] = [
+  {
+    name: 'loading',
+    as: 'owner',
+    play: async phone => {
+      await openUncached(phone, 'stall');
+      await phone.field('Loading').waitFor();
+    },
+  },
+  {
+    name: 'error',
+    as: 'owner',
+    play: async phone => {
+      await openUncached(phone, 'drop');
+      await phone.see('This could not be loaded');
+    },
+  },
+];
+
+const listScenes: Scene[] = [
   { name: 'list', as: 'owner', everySize: true, play: openList },
   { name: 'long', as: 'longOwner', play: openList },
   {
@@ -62,3 +99,5 @@ export const scenes: Scene[] = [
     },
   },
 ];
+
+export const scenes = [...listScenes, ...uncachedScenes];
