@@ -21,7 +21,8 @@ export function formatAmount({
   quantity,
   unit,
 }: Pick<ConsumableUse, 'quantity' | 'unit'>): string {
-  return `${quantity} ${unit}`;
+  // A small l looks like a 1, so "1 l" would read as eleven.
+  return `${quantity} ${unit === 'l' ? 'L' : unit}`;
 }
 
 export function initialsOf(name: string): string {
