@@ -1,4 +1,4 @@
-import { MAX_SIGNATURE_BASE64_LENGTH } from '@doorpost/domain';
+import { MAX_SIGNATURE_BASE64_LENGTH, SECOND } from '@doorpost/domain';
 import { TINY_SIGNATURE } from '../../dev/standIns/signatureCapture';
 import { selectFacilities } from '../../src/redux/catalog/selectors';
 import { selectIsDraftUnsaved } from '../../src/redux/drafts/selectors';
@@ -63,6 +63,22 @@ describe('a kill', () => {
 
     expect(phone.drafts()).toEqual([]);
   });
+});
+
+test('a slow write does not land on top of a later edit', async () => {
+  const phone = await aPhoneWithWork();
+  const [{ id }] = phone.drafts();
+  phone.storage.beforeEachCall(
+    () => new Promise(resolve => phone.clock.after(SECOND, resolve)),
+  );
+  phone.tick(id, { comment: 'Earlier' });
+  await phone.wait();
+  phone.storage.repair();
+
+  phone.tick(id, { comment: 'Later' });
+  await phone.wait(SECOND);
+
+  expect(everythingStored(phone)).toContain('Later');
 });
 
 describe('a full disk', () => {
