@@ -1,5 +1,4 @@
 import type { Facility, TagHolder } from '@doorpost/domain';
-import type { Site } from '../../types/draft';
 import type { QueuedFacility } from '../../types/queue';
 import { selectSiteOf } from '../catalog/selectors';
 import { isEmptyDraft } from '../drafts/draftWork';
@@ -27,9 +26,11 @@ export const registerFacility =
     }
   };
 
-const moveWork =
-  (fromFacilityId: string, site: Site): Thunk<Promise<void>> =>
+/** Hands a facility's unsent reports and drafts to `target`. */
+export const moveWork =
+  (fromFacilityId: string, target: TagHolder): Thunk<Promise<void>> =>
   async (dispatch, getState, { work }) => {
+    const site = selectSiteOf(getState(), target);
     const { facilityId, customerId, facilityName, customerName } = site;
     for (const item of selectQueuedReportsAt(getState(), fromFacilityId)) {
       const report = { ...item.report, facilityId, customerId };
@@ -59,7 +60,7 @@ export const correctFacility =
   ): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
     const facility = { ...item.facility, ...correction };
-    await dispatch(moveWork(item.id, selectSiteOf(getState(), facility)));
+    await dispatch(moveWork(item.id, facility));
     await dispatch(storeItem({ ...item, ...FRESH_DELIVERY, facility }));
   };
 
@@ -100,7 +101,7 @@ const dropSpareDraft =
 export const yieldToTagHolder =
   (item: QueuedFacility, holder: TagHolder): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    await dispatch(moveWork(item.id, selectSiteOf(getState(), holder)));
+    await dispatch(moveWork(item.id, holder));
     await dispatch(dropSpareDraft(holder.id));
     await dispatch(discardFacility(item));
   };

@@ -33,6 +33,8 @@ export const ConfirmNewTag: FC<Props> = ({
   onClose,
 }) => {
   const change = useChangeFacility(facility.id);
+  // Kept, or it would turn into the new tag while the screen slides away.
+  const [oldUid] = useState(facility.nfcUid);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
 
@@ -80,7 +82,7 @@ export const ConfirmNewTag: FC<Props> = ({
           <Row
             leading={<IconTile icon={Nfc} tone="neutral" />}
             title="Old tag"
-            detail={facility.nfcUid}
+            detail={oldUid}
           />
           <Text color="textSecondary">
             This one is freed for another facility. Reports already signed with
