@@ -13,9 +13,9 @@ import { optionalText, requiredText } from './text';
 
 export const MAX_COMMENT_LENGTH = 500;
 export const MAX_CONSUMABLE_NAME_LENGTH = 80;
-export const MAX_ENTRIES = 500;
-export const MAX_CONSUMABLES = 100;
-export const MAX_PLANNED_TASKS = 100;
+const MAX_ENTRIES = 500;
+const MAX_CONSUMABLES = 100;
+const MAX_PLANNED_TASKS = 100;
 
 export const UNITS = ['pcs', 'm', 'l', 'kg', 'h'] as const;
 export type Unit = (typeof UNITS)[number];

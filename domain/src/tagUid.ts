@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export function normalizeTagUid(uid: string): string {
+function normalizeTagUid(uid: string): string {
   return uid.replace(/[\s:-]/g, '').toUpperCase();
 }
 

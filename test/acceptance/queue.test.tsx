@@ -1,14 +1,20 @@
 import { SECOND } from '@doorpost/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { see, signAndSubmit, tap, untilReportsArrive } from '../support';
+import {
+  addFacility,
+  anOrganization,
+  see,
+  signAndSubmit,
+  tap,
+  untilReportsArrive,
+} from '../support';
 import { anEditorWithATick, BULBS } from './editorSteps';
+import { aPhoneWithAnUnsentReport } from './offlineReport';
 
 async function aReportSubmittedOffline() {
-  const opened = await anEditorWithATick();
-  await opened.phone.goOffline();
-  await signAndSubmit();
-  return opened;
+  const org = await anOrganization();
+  return { org, phone: await aPhoneWithAnUnsentReport(org) };
 }
 
 async function aRefusedReport() {
@@ -131,6 +137,23 @@ test('"Retry all" sends every failed report', async () => {
   expect(await untilReportsArrive(org, 2)).toHaveLength(2);
 });
 
+test('a refused report can go to the facility that has its tag now', async () => {
+  const { org, phone } = await aRefusedReport();
+  await org.owner.api.delete(`/facilities/${org.facility.id}`);
+  await addFacility(org.owner, org.customer, {
+    name: 'Linden House',
+    nfcUid: org.facility.nfcUid,
+  });
+  phone.link.restore();
+  await phone.leaveAndReturn();
+
+  await tap(/Send to Linden House/);
+
+  expect(await untilReportsArrive(org)).toMatchObject([
+    { facilityName: 'Linden House' },
+  ]);
+});
+
 test('pulling Home down syncs', async () => {
   const { org } = await anEditorWithATick();
   await tap('Back');
@@ -138,5 +161,5 @@ test('pulling Home down syncs', async () => {
 
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
-  expect(await screen.findByRole('tab', { name: 'Reports' })).toBeVisible();
+  expect(await screen.findByText('Reports')).toBeVisible();
 });

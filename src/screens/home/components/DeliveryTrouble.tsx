@@ -9,6 +9,7 @@ import { theme } from '../../../theme';
 import type { QueueItem } from '../../../types/queue';
 import { RefusedFacilityActions } from '../../facilities/components/RefusedFacilityActions';
 import { describeSyncError } from '../deliveryText';
+import { SendToTagHolder } from './SendToTagHolder';
 
 interface Props {
   item: QueueItem;
@@ -20,10 +21,11 @@ export const DeliveryTrouble: FC<Props> = ({ item }) => {
   if (!item.syncError) {
     return null;
   }
+  const refused = isRefusal(item.syncError);
   return (
     <>
       <Divider />
-      {item.kind === 'facility' && isRefusal(item.syncError) ? (
+      {item.kind === 'facility' && refused ? (
         <RefusedFacilityActions item={item} />
       ) : (
         <View style={styles.trouble}>
@@ -41,6 +43,7 @@ export const DeliveryTrouble: FC<Props> = ({ item }) => {
           )}
         </View>
       )}
+      {item.kind === 'report' && refused && <SendToTagHolder item={item} />}
     </>
   );
 };

@@ -1,0 +1,38 @@
+import Send from 'lucide-react-native/icons/send';
+import type { FC } from 'react';
+import { Button, showToast } from '../../../components/ui';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { selectFacilityByTag } from '../../../redux/catalog/selectors';
+import { moveWork } from '../../../redux/queue/facilityThunks';
+import type { QueuedReport } from '../../../types/queue';
+import { NOT_STORED } from '../../facilities/facilityText';
+
+interface Props {
+  item: QueuedReport;
+}
+
+/** A restored backup can lack a report's facility. Once its tag is registered again, the report can go there. */
+export const SendToTagHolder: FC<Props> = ({ item: { report } }) => {
+  const dispatch = useAppDispatch();
+  const holder = useAppSelector(state =>
+    selectFacilityByTag(state, report.tagUid),
+  );
+
+  if (!holder || holder.id === report.facilityId) {
+    return null;
+  }
+  const move = (): Promise<void> =>
+    dispatch(moveWork(report.facilityId, holder)).catch(() =>
+      showToast('Not moved', NOT_STORED, 'failed'),
+    );
+
+  return (
+    <Button
+      small
+      look="tinted"
+      icon={Send}
+      title={`Send to ${holder.name}, which has its tag now`}
+      onPress={move}
+    />
+  );
+};
