@@ -58,7 +58,7 @@ export const correctFacility =
     item: QueuedFacility,
     correction: Pick<Facility, 'name' | 'customerId' | 'address'>,
   ): Thunk<Promise<void>> =>
-  async (dispatch, getState) => {
+  async dispatch => {
     const facility = { ...item.facility, ...correction };
     await dispatch(moveWork(item.id, facility));
     await dispatch(storeItem({ ...item, ...FRESH_DELIVERY, facility }));
@@ -100,7 +100,7 @@ const dropSpareDraft =
 /** A colleague registered the same tag first, so the waiting work goes to their facility. */
 export const yieldToTagHolder =
   (item: QueuedFacility, holder: TagHolder): Thunk<Promise<void>> =>
-  async (dispatch, getState) => {
+  async dispatch => {
     await dispatch(moveWork(item.id, holder));
     await dispatch(dropSpareDraft(holder.id));
     await dispatch(discardFacility(item));
