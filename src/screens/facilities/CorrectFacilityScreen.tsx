@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../types/routes';
 import { FacilityForm } from './components/FacilityForm';
 import { FacilityGone } from './components/FacilityGone';
 import { SavedPosition } from './components/SavedPosition';
-import { NOT_STORED } from './facilityText';
+import { NOT_STORED } from '../../text/notStored';
 
 export const CorrectFacilityScreen: FC<ScreenProps<'CorrectFacility'>> = ({
   navigation,

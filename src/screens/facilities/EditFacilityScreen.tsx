@@ -7,7 +7,7 @@ import { FacilityForm } from './components/FacilityForm';
 import { FacilityGone } from './components/FacilityGone';
 import { RetakePosition } from './components/RetakePosition';
 import type { FacilityFields } from './facilityFields';
-import { selectFacility } from './selectors';
+import { selectFacility } from '../../redux/catalog/facilitySelectors';
 import { useChangeFacility } from './useChangeFacility';
 import { usePosition } from './usePosition';
 

@@ -23,8 +23,11 @@ import { theme } from '../../theme';
 import { FacilityCard } from './components/FacilityCard';
 import { FacilityCount } from './components/FacilityCount';
 import { FacilityDetail } from './components/FacilityDetail';
-import { searchFacilities, type ListedFacility } from './facilityList';
-import { selectListedFacilities } from './selectors';
+import {
+  searchFacilities,
+  type ListedFacility,
+} from '../../redux/catalog/facilityList';
+import { selectListedFacilities } from '../../redux/catalog/facilitySelectors';
 
 const NOTHING_OPEN = (
   <VacantPane

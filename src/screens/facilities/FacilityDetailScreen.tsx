@@ -4,7 +4,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../types/routes';
 import { FacilityDetail } from './components/FacilityDetail';
 import { FacilityGone } from './components/FacilityGone';
-import { selectFacility } from './selectors';
+import { selectFacility } from '../../redux/catalog/facilitySelectors';
 
 export const FacilityDetailScreen: FC<ScreenProps<'FacilityDetail'>> = ({
   navigation,

@@ -5,7 +5,7 @@ import type { ScreenProps } from '../../types/routes';
 import { ConfirmNewTag } from './components/ConfirmNewTag';
 import { FacilityGone } from './components/FacilityGone';
 import { FreeTagScanner } from './components/FreeTagScanner';
-import { selectFacility } from './selectors';
+import { selectFacility } from '../../redux/catalog/facilitySelectors';
 
 export const ReplaceTagScreen: FC<ScreenProps<'ReplaceTag'>> = ({
   navigation,

@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectHasUnreadableWork } from '../../redux/session/selectors';
 import { loadWork } from '../../redux/session/thunks';
 import { theme } from '../../theme';
-import { FirstSteps } from '../setup/components/FirstSteps';
+import { FirstSteps } from './components/FirstSteps';
 import { DraftCard } from './components/DraftCard';
 import { ReceiptCard } from './components/ReceiptCard';
 import { ScanHero } from './components/ScanHero';

@@ -16,8 +16,8 @@ import { selectQueueItem } from '../../redux/queue/selectors';
 import { formatDate } from '../../text/time';
 import { joinDetails } from '../../text/words';
 import type { ScreenProps } from '../../types/routes';
-import { DeliveryStatus } from './components/DeliveryStatus';
-import { DeliveryTrouble } from './components/DeliveryTrouble';
+import { DeliveryStatus } from '../../components/queue/DeliveryStatus';
+import { DeliveryTrouble } from '../../components/queue/DeliveryTrouble';
 
 export const UnsentReportScreen: FC<ScreenProps<'UnsentReport'>> = ({
   navigation,

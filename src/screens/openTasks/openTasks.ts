@@ -12,7 +12,7 @@ import {
 } from '../../redux/catalog/selectors';
 import { selectQueueItems } from '../../redux/queue/selectors';
 import type { Site } from '../../types/draft';
-import { selectListedFacilities } from '../facilities/selectors';
+import { selectListedFacilities } from '../../redux/catalog/facilitySelectors';
 
 export interface OpenTask extends PlannedTask, Site {
   /** Its report is still on this phone, so the server knows nothing of it. */

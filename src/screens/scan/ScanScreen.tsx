@@ -7,7 +7,7 @@ import { openDraft, renewDraft } from '../../redux/drafts/thunks';
 import type { ScreenProps } from '../../types/routes';
 import { OtherTag } from './components/OtherTag';
 import { UnknownTag } from './components/UnknownTag';
-import { useTagLookup } from './useTagLookup';
+import { useTagLookup } from '../../components/scanner/useTagLookup';
 
 export const ScanScreen: FC<ScreenProps<'Scan'>> = ({ navigation, route }) => {
   const renewDraftId = route.params?.renewDraftId;

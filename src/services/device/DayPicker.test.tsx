@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { describeOn } from '../../../test/native/modules/platform';
+import { describeOn } from '../../../test/mocks/platform';
 import { DeviceDayPicker } from './DayPicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({

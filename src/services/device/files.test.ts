@@ -1,9 +1,9 @@
 import Share from 'react-native-share';
-import { disk } from '../../../test/native/modules/fileSystem';
+import { disk } from '../../../test/mocks/fileSystem';
 import { deviceFiles } from './files';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
-  require('../../../test/native/modules/fileSystem'),
+  require('../../../test/mocks/fileSystem'),
 );
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 

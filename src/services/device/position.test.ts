@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
-import { receiver } from '../../../test/native/modules/location';
-import { describeOn } from '../../../test/native/modules/platform';
+import { receiver } from '../../../test/mocks/location';
+import { describeOn } from '../../../test/mocks/platform';
 import { devicePosition } from './position';
 
 beforeEach(() => {

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '@doorpost/domain';
-import { receiver } from '../../../test/native/modules/location';
-import { describeOn } from '../../../test/native/modules/platform';
+import { receiver } from '../../../test/mocks/location';
+import { describeOn } from '../../../test/mocks/platform';
 import { watchForFix } from './positionWatch';
 
 beforeEach(() => {

@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
-import { radio } from '../../../test/native/modules/nfc';
-import { describeOn } from '../../../test/native/modules/platform';
+import { radio } from '../../../test/mocks/nfc';
+import { describeOn } from '../../../test/mocks/platform';
 import { createDeviceTags } from './tags';
 
 const NTAG = { id: '04A2B3C4D5E680' };

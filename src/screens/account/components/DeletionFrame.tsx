@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type FC, type ReactNode } from 'react';
 import { OfflineNote } from '../../../components/OfflineNote';
 import { Body, Button, Header, Notice, Screen } from '../../../components/ui';
-import { UnsentSummary } from '../../../components/UnsentSummary';
+import { UnsentSummary } from '../../../components/queue/UnsentSummary';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectUnsentCount } from '../../../redux/queue/selectors';
 import { selectHasUnreadableWork } from '../../../redux/session/selectors';

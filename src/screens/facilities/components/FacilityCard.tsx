@@ -8,8 +8,8 @@ import { Card, Divider, Pill, Row, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectQueueItem } from '../../../redux/queue/selectors';
 import { theme } from '../../../theme';
-import type { ListedFacility } from '../facilityList';
-import { selectOpenPlansAt } from '../selectors';
+import type { ListedFacility } from '../../../redux/catalog/facilityList';
+import { selectOpenPlansAt } from '../../../redux/catalog/facilitySelectors';
 
 const StatusPill: FC<{ facilityId: string }> = ({ facilityId }) => {
   const delivery = useAppSelector(

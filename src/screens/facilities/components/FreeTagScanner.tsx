@@ -14,7 +14,7 @@ import {
 } from '../../../components/ui';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { selectFacilityByTag } from '../../../redux/catalog/selectors';
-import { useTagLookup } from '../../scan/useTagLookup';
+import { useTagLookup } from '../../../components/scanner/useTagLookup';
 
 interface Props {
   /** What the tag is for. */

@@ -18,7 +18,7 @@ import { positionFound } from '../../../redux/drafts/slice';
 import { openDraft, POSITION_WINDOW } from '../../../redux/drafts/thunks';
 import { registerFacility } from '../../../redux/queue/facilityThunks';
 import type { FacilityFields } from '../facilityFields';
-import { NOT_STORED } from '../facilityText';
+import { NOT_STORED } from '../../../text/notStored';
 import { usePosition } from '../usePosition';
 import { FacilityForm } from './FacilityForm';
 import { PositionCard } from './PositionCard';

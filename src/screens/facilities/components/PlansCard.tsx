@@ -6,7 +6,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { formatDay } from '../../../text/time';
 import { joinDetails } from '../../../text/words';
 import { theme } from '../../../theme';
-import { selectOpenPlansAt } from '../selectors';
+import { selectOpenPlansAt } from '../../../redux/catalog/facilitySelectors';
 
 interface Props {
   facilityId: string;

@@ -14,7 +14,7 @@ import {
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectIsOnline } from '../../../redux/connection/selectors';
 import { countOf } from '../../../text/words';
-import { useWaitingWork } from '../useWaitingWork';
+import { useWaitingWork } from '../../../components/queue/useWaitingWork';
 import { VisitRow } from './VisitRow';
 
 interface Props {

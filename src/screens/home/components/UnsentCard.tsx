@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { Card, Touchable } from '../../../components/ui';
 import { theme } from '../../../theme';
 import type { QueueItem } from '../../../types/queue';
-import { DeliveryStatus } from './DeliveryStatus';
-import { DeliveryTrouble } from './DeliveryTrouble';
+import { DeliveryStatus } from '../../../components/queue/DeliveryStatus';
+import { DeliveryTrouble } from '../../../components/queue/DeliveryTrouble';
 
 interface Props {
   item: QueueItem;

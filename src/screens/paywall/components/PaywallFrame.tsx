@@ -1,7 +1,7 @@
 import type { FC, ReactNode } from 'react';
 import { AccountHeader } from '../../../components/AccountHeader';
 import { Body, Screen } from '../../../components/ui';
-import { UnsentSummary } from '../../../components/UnsentSummary';
+import { UnsentSummary } from '../../../components/queue/UnsentSummary';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { usePolling } from '../usePolling';
 

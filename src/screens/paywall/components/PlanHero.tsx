@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '../../../components/HeroCard';
 import { Text } from '../../../components/ui';
 import { theme } from '../../../theme';
-import { DoorpostMark } from '../../signIn/components/DoorpostMark';
+import { DoorpostMark } from '../../../components/DoorpostMark';
 import { formatPeriod } from '../planText';
 import type { PlanAnswer } from '../usePlan';
 

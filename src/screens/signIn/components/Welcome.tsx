@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '../../../components/HeroCard';
 import { Text } from '../../../components/ui';
 import { theme } from '../../../theme';
-import { DoorpostMark } from './DoorpostMark';
+import { DoorpostMark } from '../../../components/DoorpostMark';
 
 const STEPS = [
   { StepIcon: Nfc, text: 'Read the tag at the door' },

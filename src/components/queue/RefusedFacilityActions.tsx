@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { FC } from 'react';
-import { Button, Row } from '../../../components/ui';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectIsDiscardable } from '../../../redux/queue/facilityThunks';
-import type { QueuedFacility } from '../../../types/queue';
-import { useWaitingWork } from '../useWaitingWork';
+import { Button, Row } from '../ui';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsDiscardable } from '../../redux/queue/facilityThunks';
+import type { QueuedFacility } from '../../types/queue';
+import { useWaitingWork } from './useWaitingWork';
 import { DiscardFacilityButton } from './DiscardFacilityButton';
 import { TagConflictActions } from './TagConflictActions';
 

@@ -1,11 +1,11 @@
 import Send from 'lucide-react-native/icons/send';
 import type { FC } from 'react';
-import { Button, showToast } from '../../../components/ui';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { selectFacilityByTag } from '../../../redux/catalog/selectors';
-import { moveWork } from '../../../redux/queue/facilityThunks';
-import type { QueuedReport } from '../../../types/queue';
-import { NOT_STORED } from '../../facilities/facilityText';
+import { Button, showToast } from '../ui';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectFacilityByTag } from '../../redux/catalog/selectors';
+import { moveWork } from '../../redux/queue/facilityThunks';
+import type { QueuedReport } from '../../types/queue';
+import { NOT_STORED } from '../../text/notStored';
 
 interface Props {
   item: QueuedReport;

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectFacilityByTag } from '../../redux/catalog/selectors';
 import { selectSyncFailure } from '../../redux/connection/selectors';
 import type { QueuedFacility } from '../../types/queue';
-import { selectFacility } from './selectors';
+import { selectFacility } from '../../redux/catalog/facilitySelectors';
 
 export interface TagConflict {
   holder: TagHolder;

@@ -2,13 +2,13 @@ import { MINUTE, SECOND } from '@doorpost/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { FC } from 'react';
-import { Pill, Row } from '../../../components/ui';
-import { useNow } from '../../../hooks/useNow';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectIsOnline } from '../../../redux/connection/selectors';
-import { selectBlockers } from '../../../redux/queue/selectors';
-import type { QueueItem } from '../../../types/queue';
-import { describeProgress } from '../deliveryText';
+import { Pill, Row } from '../ui';
+import { useNow } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsOnline } from '../../redux/connection/selectors';
+import { selectBlockers } from '../../redux/queue/selectors';
+import type { QueueItem } from '../../types/queue';
+import { describeProgress } from './deliveryText';
 
 interface Props {
   title: string;

@@ -1,10 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type FC } from 'react';
-import { Button, ConfirmSheet, showToast } from '../../../components/ui';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { discardFacility } from '../../../redux/queue/facilityThunks';
-import type { QueuedFacility } from '../../../types/queue';
-import { useWaitingWork } from '../useWaitingWork';
+import { Button, ConfirmSheet, showToast } from '../ui';
+import { useAppDispatch } from '../../hooks/useStore';
+import { discardFacility } from '../../redux/queue/facilityThunks';
+import type { QueuedFacility } from '../../types/queue';
+import { useWaitingWork } from './useWaitingWork';
 
 interface Props {
   item: QueuedFacility;

@@ -1,13 +1,13 @@
 import type { TagHolder } from '@doorpost/domain';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type FC } from 'react';
-import { Button, ConfirmSheet, showToast } from '../../../components/ui';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { yieldToTagHolder } from '../../../redux/queue/facilityThunks';
-import { countOf } from '../../../text/words';
-import type { QueuedFacility } from '../../../types/queue';
-import { NOT_STORED } from '../facilityText';
-import { useWaitingWork } from '../useWaitingWork';
+import { Button, ConfirmSheet, showToast } from '../ui';
+import { useAppDispatch } from '../../hooks/useStore';
+import { yieldToTagHolder } from '../../redux/queue/facilityThunks';
+import { countOf } from '../../text/words';
+import type { QueuedFacility } from '../../types/queue';
+import { NOT_STORED } from '../../text/notStored';
+import { useWaitingWork } from './useWaitingWork';
 
 interface Props {
   item: QueuedFacility;

@@ -5,8 +5,8 @@ import {
   selectFacilities,
   selectFacilitiesById,
   selectOpenPlans,
-} from '../../redux/catalog/selectors';
-import type { RootState } from '../../redux/rootReducer';
+} from './selectors';
+import type { RootState } from '../rootReducer';
 import { listFacilities } from './facilityList';
 
 export const selectListedFacilities = createSelector(

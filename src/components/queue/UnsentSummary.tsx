@@ -1,11 +1,11 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { FC } from 'react';
-import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { selectQueueItems } from '../redux/queue/selectors';
-import { retryTapped } from '../redux/queue/slice';
-import { countOf } from '../text/words';
-import { Button, Card, Divider, IconTile, Row, Text } from './ui';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectQueueItems } from '../../redux/queue/selectors';
+import { retryTapped } from '../../redux/queue/slice';
+import { countOf } from '../../text/words';
+import { Button, Card, Divider, IconTile, Row, Text } from '../ui';
 
 interface Props {
   /** What unsent work means on this screen. */

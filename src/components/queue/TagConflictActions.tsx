@@ -1,11 +1,11 @@
 import type { TagHolder } from '@doorpost/domain';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { FC } from 'react';
-import { Button, Row } from '../../../components/ui';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { retryTapped } from '../../../redux/queue/slice';
-import type { QueuedFacility } from '../../../types/queue';
-import { useTagConflict, type TagConflict } from '../useTagConflict';
+import { Button, Row } from '../ui';
+import { useAppDispatch } from '../../hooks/useStore';
+import { retryTapped } from '../../redux/queue/slice';
+import type { QueuedFacility } from '../../types/queue';
+import { useTagConflict, type TagConflict } from './useTagConflict';
 import { MoveWorkButton } from './MoveWorkButton';
 
 interface Props {

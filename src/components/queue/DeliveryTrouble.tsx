@@ -1,14 +1,14 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isRefusal } from '../../../api/failures';
-import { Button, Divider, Text } from '../../../components/ui';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { retryTapped } from '../../../redux/queue/slice';
-import { theme } from '../../../theme';
-import type { QueueItem } from '../../../types/queue';
-import { RefusedFacilityActions } from '../../facilities/components/RefusedFacilityActions';
-import { describeSyncError } from '../deliveryText';
+import { isRefusal } from '../../api/failures';
+import { Button, Divider, Text } from '../ui';
+import { useAppDispatch } from '../../hooks/useStore';
+import { retryTapped } from '../../redux/queue/slice';
+import { theme } from '../../theme';
+import type { QueueItem } from '../../types/queue';
+import { RefusedFacilityActions } from './RefusedFacilityActions';
+import { describeSyncError } from './deliveryText';
 import { SendToTagHolder } from './SendToTagHolder';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { FC } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { theme } from '../../../theme';
-import { mark } from '../../../theme/mark';
+import { theme } from '../theme';
+import { mark } from '../theme/mark';
 
 export const DoorpostMark: FC = () => (
   <View aria-hidden>
