@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
 import type { ReportQuery } from '@doorpost/domain';
-import { stringify, type Options } from 'csv-stringify/sync';
 import type { Connection } from '../db/connect';
 import { batchesInOrder, type ExportedReport } from './exportBatches';
 import { localTimeFormat } from './localTime';
@@ -19,15 +18,11 @@ const COLUMNS = [
   'comment',
 ];
 
+// Excel needs it to read UTF-8.
+const BYTE_ORDER_MARK = '\ufeff';
 const CRLF = '\r\n';
-
-const FORMAT: Options = {
-  quoted: true,
-  quoted_empty: true,
-  record_delimiter: CRLF,
-  eof: false,
-  escape_formulas: true,
-};
+// Spreadsheets take the full-width signs for the plain ones.
+const STARTS_LIKE_A_FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 
 export function exportReports(
   connection: Connection,
@@ -44,12 +39,11 @@ async function* toCsv(
   timeZone?: string,
 ): AsyncGenerator<Buffer> {
   const localTime = localTimeFormat(timeZone);
-  // Excel needs the byte-order mark to read UTF-8.
-  yield Buffer.from(stringify([COLUMNS], { ...FORMAT, bom: true }));
+  yield Buffer.from(BYTE_ORDER_MARK + quoteAll(COLUMNS));
   for await (const batch of batches) {
     // As bytes, since text that waits here for the reader would pile up as long-lived garbage.
     yield Buffer.from(
-      batch.map(report => CRLF + linesOf(report, localTime)).join(''),
+      CRLF + batch.flatMap(report => linesOf(report, localTime)).join(CRLF),
     );
   }
   yield Buffer.from(CRLF);
@@ -58,10 +52,22 @@ async function* toCsv(
 function linesOf(
   report: ExportedReport,
   localTime: Intl.DateTimeFormat,
-): string {
+): string[] {
   const { id, customer, facility, caretaker, items } = report;
-  const [date, time] = localTime.format(report.submitted).split(' ');
-  const visit = [id, date, time, customer, facility, caretaker];
-  const rows = items.map(item => [...visit, ...item]);
-  return stringify(rows, FORMAT);
+  const dateAndTime = localTime.format(report.submitted).split(' ');
+  const visit = quoteAll([id, ...dateAndTime, customer, facility, caretaker]);
+  return items.map(item => `${visit},${quoteAll(item)}`);
+}
+
+function quoteAll(fields: string[]): string {
+  return fields.map(quote).join(',');
+}
+
+/**
+ * With every field quoted, doubling its quotes is all the escaping that CSV needs. csv-stringify
+ * allocates so much for each field that a large export passes 250 MB.
+ */
+function quote(text: string): string {
+  const guard = STARTS_LIKE_A_FORMULA.test(text) ? "'" : '';
+  return `"${guard}${text.replaceAll('"', '""')}"`;
 }
