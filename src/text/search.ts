@@ -10,13 +10,16 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   '’': "'",
 };
 
-/** Text without case and accents, for searching and sorting. */
-export function foldText(text: string): string {
-  return text
-    .toLowerCase()
+function toPlainLetters(letters: string): string {
+  return letters
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[ßæœøłđı’]/g, letter => PLAIN_SPELLINGS[letter] ?? letter);
+}
+
+/** Text without case and accents. ASCII skips `normalize`, which on Android calls into Java. */
+export function foldText(text: string): string {
+  return text.toLowerCase().replace(/[^ -~]+/g, toPlainLetters);
 }
 
 /** Tests folded text for every word of the query, in any order. */

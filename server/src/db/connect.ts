@@ -1,6 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
+
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -28,7 +28,7 @@ export function connect(databaseUrl: string): Connection {
   pool.on('connect', client => client.on('error', () => {}));
 
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],
   });
   return { db, pool };

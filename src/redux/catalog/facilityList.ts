@@ -1,5 +1,4 @@
 import type { Facility } from '@doorpost/domain';
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { foldText, searchFor } from '../../text/search';
 
 export interface ListedFacility extends Facility {
@@ -12,17 +11,16 @@ export interface ListedFacility extends Facility {
 const padNumbers = (text: string): string =>
   text.replace(/\d+/g, digits => digits.padStart(10, '0'));
 
-// Remembered for each facility, so that a sync which changes one does not fold them all again.
-const toListed = weakMapMemoize(
-  (facility: Facility, customerName: string): ListedFacility => ({
+function toListed(facility: Facility, customerName: string): ListedFacility {
+  return {
     ...facility,
     customerName,
     searchText: foldText(
       `${facility.name} ${customerName} ${facility.address}`,
     ),
     sortKey: padNumbers(foldText(facility.name)),
-  }),
-);
+  };
+}
 
 // On Android, Intl.Collator and localeCompare call into Java for every comparison.
 function bySortKey(a: ListedFacility, b: ListedFacility): number {
