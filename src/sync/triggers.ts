@@ -2,7 +2,6 @@ import { ENTITLEMENT_RECHECK } from '@doorpost/domain';
 import { serverApi } from '../api/serverApi';
 import { onlineChanged } from '../redux/connection/slice';
 import { selectQueueItems } from '../redux/queue/selectors';
-import type { RootState } from '../redux/rootReducer';
 import { selectToken } from '../redux/session/selectors';
 import type { AppStore } from '../redux/store';
 import type { Services } from '../services';

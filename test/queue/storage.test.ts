@@ -207,7 +207,7 @@ describe('a shared phone', () => {
 });
 
 describe('with 200 large reports queued and 5,000 facilities cached', () => {
-  const png = TINY_SIGNATURE.replace(/=+$/, '').padEnd(
+  const png = TINY_SIGNATURE.replaceAll('=', '').padEnd(
     MAX_SIGNATURE_BASE64_LENGTH,
     'A',
   );
