@@ -42,6 +42,8 @@ const acceptance = platform => ({
 // The app's own tests. What runs in Node is in vitest.config.mts.
 module.exports = {
   testTimeout: 120_000,
+  // Each file loads React Native anew, and one process would keep them all.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     project('ios', UNITS),
     project('android', ADAPTERS),
