@@ -52,6 +52,18 @@ describe('a report submitted offline', () => {
     await untilReportsArrive(org);
   });
 
+  test('is not counted as none while storage cannot be read', async () => {
+    const { phone } = await aReportSubmittedOffline();
+    phone.storage.failWhen(({ key }) => key.startsWith('queue/'));
+    await phone.restart();
+    await see('0 or more unsent');
+
+    phone.storage.repair();
+    await tap('Retry');
+
+    expect(await screen.findByText('1 unsent')).toBeVisible();
+  });
+
   test('comes with a calm notice, not an error', async () => {
     await aReportSubmittedOffline();
 

@@ -13,6 +13,7 @@ async function tickTasks(phone: BrowserPhone): Promise<void> {
     'Second and third floor',
   );
 
+  await phone.tap('Edit the comment on Replace stairwell bulbs');
   await phone.tap('Test emergency lighting');
 }
 

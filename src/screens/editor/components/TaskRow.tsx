@@ -94,7 +94,6 @@ export const TaskRow = memo<Props>(({ draftId, task, note, last }) => {
             value={comment}
             maxLength={MAX_COMMENT_LENGTH}
             onChangeText={text => edit({ comment: text })}
-            onBlur={() => setCommenting(false)}
           />
         </View>
       )}

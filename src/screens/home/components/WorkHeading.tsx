@@ -6,11 +6,13 @@ import { Button, Pill, Text } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectQueueItems } from '../../../redux/queue/selectors';
 import { retryTapped } from '../../../redux/queue/slice';
+import { selectHasUnreadableWork } from '../../../redux/session/selectors';
 import { theme } from '../../../theme';
 
 export const WorkHeading: FC = () => {
   const dispatch = useAppDispatch();
   const unsent = useAppSelector(selectQueueItems);
+  const hasUnreadableWork = useAppSelector(selectHasUnreadableWork);
   const failedIds = unsent
     .filter(item => item.status === 'failed')
     .map(item => item.id);
@@ -23,8 +25,8 @@ export const WorkHeading: FC = () => {
         </Text>
         <Pill
           icon={CloudUpload}
-          tone={unsent.length > 0 ? 'waiting' : 'neutral'}
-          text={`${unsent.length} unsent`}
+          tone={unsent.length > 0 || hasUnreadableWork ? 'waiting' : 'neutral'}
+          text={`${unsent.length}${hasUnreadableWork ? ' or more' : ''} unsent`}
         />
       </View>
       {failedIds.length > 1 && (
