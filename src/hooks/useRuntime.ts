@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import type { BuildSettings, Services } from '../services';
 import type { Runtime } from '../sync/runtime';
 
-export interface AppRuntime extends Runtime {
+interface AppRuntime extends Runtime {
   settings: BuildSettings;
 }
 

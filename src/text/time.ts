@@ -14,7 +14,7 @@ const NEAR_DAYS: Record<number, string> = {
 };
 
 /** 09:47 */
-export const formatClock = (time: Time): string => format(time, 'HH:mm');
+export const formatTimeOfDay = (time: Time): string => format(time, 'HH:mm');
 
 /** 7 Jan 2027 */
 export const formatDate = (time: Time): string => format(time, 'd MMM yyyy');
@@ -24,21 +24,21 @@ export const formatDay = (time: Time, now: Time): string =>
   isSameYear(time, now) ? format(time, 'd MMM') : formatDate(time);
 
 /** 7 Jan, 09:47 */
-export const formatDayAndClock = (time: Time, now: Time): string =>
-  `${formatDay(time, now)}, ${formatClock(time)}`;
+export const formatDayAndTime = (time: Time, now: Time): string =>
+  `${formatDay(time, now)}, ${formatTimeOfDay(time)}`;
 
 /** Standing alone: "Today 09:47", "Yesterday 16:20" or "5 Jan 15:32". */
 export function formatMoment(time: Time, now: Time): string {
   const day =
     NEAR_DAYS[differenceInCalendarDays(time, now)] ?? formatDay(time, now);
-  return `${day} ${formatClock(time)}`;
+  return `${day} ${formatTimeOfDay(time)}`;
 }
 
 /** Inside a sentence: "09:47", "yesterday 16:20" or "5 Jan 15:32". */
 export function formatMomentInline(time: Time, now: Time): string {
   const days = differenceInCalendarDays(time, now);
   const day = NEAR_DAYS[days]?.toLowerCase() ?? formatDay(time, now);
-  return days === 0 ? formatClock(time) : `${day} ${formatClock(time)}`;
+  return days === 0 ? formatTimeOfDay(time) : `${day} ${formatTimeOfDay(time)}`;
 }
 
 /** "10 s", "35 min", "2 h 5 min" or "3 days". */

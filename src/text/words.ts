@@ -28,7 +28,8 @@ export function formatAmount({
 export function initialsOf(name: string): string {
   const [first = '', ...others] = name
     .split(/\s+/)
-    .map(word => Array.from(word)[0]);
+    .map(word => /\p{L}/u.exec(word)?.[0])
+    .filter(Boolean);
   return `${first}${others.at(-1) ?? ''}`.toUpperCase();
 }
 

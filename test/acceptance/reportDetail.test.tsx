@@ -19,6 +19,17 @@ async function openReport(org, card = 'Linden Court') {
   return phone;
 }
 
+test('a signature that is older than the tag read is pointed out', async () => {
+  const org = await anOrganization();
+  await aSentReport(org, {
+    signature: { signedAt: new Date(Date.now() - 14 * HOUR).toISOString() },
+  });
+
+  await openReport(org);
+
+  expect(screen.getByText(/signed .+ before this tag read/)).toBeVisible();
+});
+
 describe('a report’s detail', () => {
   let busy;
   beforeAll(async () => {

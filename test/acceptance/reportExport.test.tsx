@@ -39,7 +39,7 @@ test('Export shares the filtered list as a CSV with one row per item', async () 
   ]);
 });
 
-test('the export has the order and the local times of the list', async () => {
+test('the export starts with the report that the list starts with', async () => {
   const phone = await openReports(org);
   await choose('Sort', 'Oldest first');
 
@@ -83,7 +83,7 @@ test('a cancelled export shares nothing, and is no failure', async () => {
   expect(phone.files.shared).toEqual([]);
 });
 
-test('a download that breaks off shares nothing, and says so', async () => {
+test('a download that fails shares nothing, and says so', async () => {
   const phone = await openReports(org);
   phone.link.drop(DOWNLOAD);
 

@@ -1,24 +1,18 @@
 import { MINUTE, SECOND } from '@doorpost/domain';
-import Clock from 'lucide-react-native/icons/clock';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { FC } from 'react';
-import { Pill, Row } from '../ui';
+import { Row } from '../ui';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../redux/connection/selectors';
 import { selectBlockers } from '../../redux/queue/selectors';
 import type { QueueItem } from '../../types/queue';
+import { DeliveryPill } from './DeliveryPill';
 import { describeProgress } from './deliveryText';
 
 interface Props {
   title: string;
   item: QueueItem;
 }
-
-const PILLS = {
-  queued: <Pill icon={Clock} tone="waiting" text="Queued" />,
-  failed: <Pill icon={TriangleAlert} tone="failed" text="Failed" />,
-};
 
 export const DeliveryStatus: FC<Props> = ({ title, item }) => {
   const online = useAppSelector(selectIsOnline);
@@ -31,7 +25,7 @@ export const DeliveryStatus: FC<Props> = ({ title, item }) => {
       heading
       title={title}
       detail={describeProgress(item, { now, online, blocker })}
-      trailing={PILLS[item.status]}
+      trailing={<DeliveryPill status={item.status} />}
     />
   );
 };

@@ -2,6 +2,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { FC } from 'react';
 import { Button, showToast } from '../ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectFacility } from '../../redux/catalog/facilitySelectors';
 import { selectFacilityByTag } from '../../redux/catalog/selectors';
 import { moveWork } from '../../redux/queue/facilityThunks';
 import type { QueuedReport } from '../../types/queue';
@@ -18,7 +19,11 @@ export const SendToTagHolder: FC<Props> = ({ item: { report } }) => {
     selectFacilityByTag(state, report.tagUid),
   );
 
-  if (!holder || holder.id === report.facilityId) {
+  const ownFacility = useAppSelector(state =>
+    selectFacility(state, report.facilityId),
+  );
+
+  if (!holder || ownFacility) {
     return null;
   }
   const move = (): Promise<void> =>

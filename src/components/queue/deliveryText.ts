@@ -36,7 +36,8 @@ export function describeProgress(
   circumstances: Circumstances,
 ): string {
   const event = item.kind === 'report' ? 'Signed' : 'New facility, saved';
-  const time = item.kind === 'report' ? item.report.submittedAt : item.queuedAt;
+  const time =
+    item.kind === 'report' ? item.report.signature.signedAt : item.queuedAt;
   return joinDetails(
     `${event} ${formatMomentInline(time, circumstances.now)}`,
     nextStep(item, circumstances),

@@ -2,7 +2,7 @@ import type { Signature } from '@doorpost/domain';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { FC } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { formatClock, formatDayAndClock } from '../../text/time';
+import { formatTimeOfDay, formatDayAndTime } from '../../text/time';
 import { joinDetails, SIGNER_TYPE_NAMES } from '../../text/words';
 import { theme } from '../../theme';
 import { Card, Row } from '../ui';
@@ -17,8 +17,8 @@ export const SignatureCard: FC<Props> = ({
   submittedAt,
 }) => {
   const time = isSameDay(signedAt, submittedAt)
-    ? formatClock(signedAt)
-    : formatDayAndClock(signedAt, submittedAt);
+    ? formatTimeOfDay(signedAt)
+    : formatDayAndTime(signedAt, submittedAt);
   return (
     <Card>
       <Row

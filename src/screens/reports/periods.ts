@@ -9,7 +9,7 @@ import { subMonths } from 'date-fns/subMonths';
 import { formatDate, formatDay } from '../../text/time';
 
 /** Days as YYYY-MM-DD in the phone's time zone, both included. */
-export interface DayRange {
+interface DayRange {
   from: string;
   to: string;
 }

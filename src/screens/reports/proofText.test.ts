@@ -12,6 +12,7 @@ const aReport = given => ({
   tagReplaced: false,
   tagReadAt: at('09:12'),
   submittedAt: at('09:47'),
+  signature: { signedAt: at('09:47') },
   receivedAt: at('09:47'),
   ...given,
 });

@@ -37,6 +37,14 @@ export function describePosition({
   };
 }
 
+/** An expired draft keeps its signature through the new read. */
+export function wasSignedBeforeRead({
+  signature,
+  tagReadAt,
+}: ReportDetail): boolean {
+  return between(signature.signedAt, tagReadAt) > 0;
+}
+
 export function describeSigning({
   tagReadAt,
   submittedAt,
@@ -57,12 +65,13 @@ export function describeReceipt({
 }
 
 /** What the office should know before it relies on the proof. */
-export function caveatsOf({
-  tagReplaced,
-  submittedAt,
-  receivedAt,
-}: ReportDetail): string[] {
+export function caveatsOf(report: ReportDetail): string[] {
+  const { tagReplaced, tagReadAt, submittedAt, receivedAt } = report;
   const caveats = [];
+  if (wasSignedBeforeRead(report)) {
+    const gap = formatDuration(between(report.signature.signedAt, tagReadAt));
+    caveats.push(`It was signed ${gap} before this tag read.`);
+  }
   if (tagReplaced) {
     caveats.push('This tag has since been replaced.');
   }

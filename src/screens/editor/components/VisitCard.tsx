@@ -8,7 +8,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useTagReadStatus } from '../../../hooks/useTagReadStatus';
 import { selectUserName } from '../../../redux/account/selectors';
-import { formatDayAndClock } from '../../../text/time';
+import { formatDayAndTime } from '../../../text/time';
 import { theme } from '../../../theme';
 
 interface Props {
@@ -29,7 +29,7 @@ export const VisitCard: FC<Props> = ({ draftId }) => {
       <Card style={styles.card}>
         <View style={styles.facts}>
           <Fact label="Caretaker" value={userName} />
-          <Fact label="Started" value={formatDayAndClock(startedAt, now)} />
+          <Fact label="Started" value={formatDayAndTime(startedAt, now)} />
         </View>
         <View style={[styles.tagRead, { backgroundColor: tone.fill }]}>
           <View>

@@ -2,7 +2,7 @@ import type { ReportDetail } from '@doorpost/domain';
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../../components/ui';
-import { formatClock, formatDate } from '../../../text/time';
+import { formatTimeOfDay, formatDate } from '../../../text/time';
 import { theme } from '../../../theme';
 
 interface Props {
@@ -10,7 +10,7 @@ interface Props {
 }
 
 const inFull = (time: string): string =>
-  `${formatDate(time)}, ${formatClock(time)}`;
+  `${formatDate(time)}, ${formatTimeOfDay(time)}`;
 
 /** The automatic fields, unshortened and ready to be copied. */
 export const DetailsCard: FC<Props> = ({ report }) => {

@@ -7,13 +7,14 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconTile, Notice, Row, Text } from '../../../components/ui';
-import { formatClock, formatDay } from '../../../text/time';
+import { formatTimeOfDay, formatDay } from '../../../text/time';
 import { theme } from '../../../theme';
 import {
   caveatsOf,
   describePosition,
   describeReceipt,
   describeSigning,
+  wasSignedBeforeRead,
 } from '../proofText';
 import { VerdictPill } from './VerdictPill';
 
@@ -30,7 +31,7 @@ const PIN_TONES = {
 /** A time, with its day unless that is the report's own. */
 const Stamp: FC<Props & { time: string }> = ({ report, time }) => (
   <View style={styles.stamp}>
-    <Text variant="detail">{formatClock(time)}</Text>
+    <Text variant="detail">{formatTimeOfDay(time)}</Text>
     {!isSameDay(time, report.submittedAt) && (
       <Text variant="note">{formatDay(time, report.submittedAt)}</Text>
     )}
@@ -59,7 +60,7 @@ export const ProofCard: FC<Props> = ({ report }) => (
     />
     <Row
       leading={<IconTile icon={PenLine} />}
-      title="Signed and submitted"
+      title={wasSignedBeforeRead(report) ? 'Submitted' : 'Signed and submitted'}
       detail={describeSigning(report)}
       trailing={<Stamp report={report} time={report.submittedAt} />}
     />

@@ -53,7 +53,10 @@ export const ReportView: FC<Props> = ({
   twoColumns,
   onBack,
 }) => {
-  const { currentData: report, ...query } = useReportQuery(reportId);
+  const query = useReportQuery(reportId);
+  const failure = query.isError ? toFailure(query.error) : null;
+  // The cache still holds a report that a colleague has deleted.
+  const report = failure?.code === 'not_found' ? undefined : query.currentData;
   const known = summary ?? report;
   return (
     <>
@@ -71,10 +74,7 @@ export const ReportView: FC<Props> = ({
         {report ? (
           <ReportContent report={report} twoColumns={twoColumns} />
         ) : (
-          <NotLoaded
-            failure={query.isError ? toFailure(query.error) : null}
-            onRetry={query.refetch}
-          />
+          <NotLoaded failure={failure} onRetry={query.refetch} />
         )}
       </Body>
     </>

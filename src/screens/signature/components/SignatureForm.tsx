@@ -24,7 +24,7 @@ import {
   signerEdited,
   strokeDrawn,
 } from '../../../redux/drafts/slice';
-import { formatDayAndClock } from '../../../text/time';
+import { formatDayAndTime } from '../../../text/time';
 import { joinDetails, SIGNER_TYPE_NAMES } from '../../../text/words';
 import { theme } from '../../../theme';
 import type { Draft, Stroke } from '../../../types/draft';
@@ -75,7 +75,7 @@ export const SignatureForm: FC<Props> = ({ draft, onBack, onSubmitted }) => {
     >
       <Header
         title="Signature"
-        subtitle={joinDetails(draft.facilityName, formatDayAndClock(now, now))}
+        subtitle={joinDetails(draft.facilityName, formatDayAndTime(now, now))}
         onBack={onBack}
       />
       <Body scrollEnabled={!drawing}>
