@@ -11,7 +11,7 @@ export interface ApiRequest {
   timeout?: number;
 }
 
-export type ApiResult<Data> =
+type ApiResult<Data> =
   { data: Data; error?: undefined } | { data?: undefined; error: ApiFailure };
 
 export interface ApiClient {

@@ -12,7 +12,7 @@ export interface SetupRow {
   id?: string;
 }
 
-export type SetupInput = CustomerInput | TaskGroupInput | TaskInput;
+type SetupInput = CustomerInput | TaskGroupInput | TaskInput;
 
 export const {
   useSaveSetupRowMutation,

@@ -54,7 +54,7 @@ export const Gates: FC = () => {
   const now = useNow();
   const dueGate = useAppSelector(state => selectGate(state, now));
   const [writing, setWriting] = useState(false);
-  // A subscription that lapses waits for the report in hand: a customer may be signing it.
+  // A subscription that lapses waits for the work in hand: a customer may be signing it.
   const lapsed = dueGate === 'paywall' || dueGate === 'reconnect';
   const gate = lapsed && writing ? 'open' : dueGate;
 
@@ -65,7 +65,9 @@ export const Gates: FC = () => {
     <NavigationContainer
       onStateChange={state =>
         setWriting(
-          state?.routes.some(({ name }) => name === 'ReportEditor') ?? false,
+          state?.routes.some(
+            ({ name }) => name === 'ReportEditor' || name === 'FacilityForm',
+          ) ?? false,
         )
       }
     >

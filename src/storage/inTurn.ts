@@ -1,4 +1,4 @@
-export type InTurn = <Result>(job: () => Promise<Result>) => Promise<Result>;
+type InTurn = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 /** Runs jobs one after another, so that a slow write never lands on top of a later one. */
 export function createInTurn(): InTurn {

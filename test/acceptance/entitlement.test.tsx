@@ -57,6 +57,8 @@ test.each(RECHECKS)(
 test('a caretaker’s phone never asks the store', async () => {
   const phone = await aPhoneOf((await anOrganization()).caretaker);
   const getEntitlement = jest.spyOn(phone.billing, 'getEntitlement');
+  await phone.restart();
+  await untilHome();
   await phone.passTime(DAY);
   expect(getEntitlement).not.toHaveBeenCalled();
 });
@@ -64,7 +66,9 @@ test('a caretaker’s phone never asks the store', async () => {
 test('an unreachable store leaves the owner’s entitlement in force', async () => {
   const phone = await aPhoneOf(await anOwner());
   phone.billing.setState('failing');
+  const getEntitlement = jest.spyOn(phone.billing, 'getEntitlement');
   await reopenAfter(DAY, phone);
+  await waitFor(() => expect(getEntitlement).toHaveBeenCalled());
   expect(await untilHome()).toBeOnTheScreen();
 });
 

@@ -1,5 +1,6 @@
 import { SECOND } from '@doorpost/domain';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import {
   anOrganization,
   aPhone,
@@ -104,6 +105,18 @@ test('a new code can be asked for after half a minute', async () => {
   await type('Sign-in code', await codeMailedTo(email));
 
   expect(await untilHome()).toBeVisible();
+});
+
+test('Android’s back button leads from the code to the address', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { email } = await aPhoneAwaitingItsCode();
+  const [, pressBack] = addListener.mock.lastCall;
+
+  await act(async () => pressBack());
+
+  expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue(
+    email,
+  );
 });
 
 test('an unreachable server asks for another try, and the address stays', async () => {

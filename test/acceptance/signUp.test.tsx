@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  anOwner,
   aPhone,
   codeMailedTo,
   memberWith,
@@ -47,6 +48,19 @@ test('a newcomer gets from sign-in through sign-up and purchase to Home', async 
     user: { displayName: 'Nora Lindqvist', role: 'admin', isOwner: true },
     organization: { name: 'Keystone Caretaking', entitlementActive: true },
   });
+});
+
+test('a sign-up whose reply was lost ends signed in all the same', async () => {
+  const { email } = await aNewcomer();
+  await fillInTheForm();
+  await anOwner({ email, paid: false });
+  await tap('Create organization');
+  await see(/Your first code has expired/);
+
+  await type('New code', await codeMailedTo(email));
+  await tap('Create organization');
+
+  expect(await screen.findByRole('button', { name: 'Buy' })).toBeVisible();
 });
 
 test('an address without an account is told of both ways in', async () => {

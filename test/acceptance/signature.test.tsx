@@ -1,5 +1,6 @@
 import { DAY, HOUR } from '@doorpost/domain';
 import { screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import {
   addFacility,
   drawSignature,
@@ -29,6 +30,16 @@ test('Submit returns to Home with a confirmation, and leaves no way back to the 
   expect(
     screen.queryByLabelText('Back', { includeHiddenElements: true }),
   ).toBeNull();
+});
+
+test('the signature screen cannot be swiped away', async () => {
+  await anEditorWithATick();
+
+  await sign();
+
+  expect(
+    screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.gestureEnabled,
+  ).toBe(false);
 });
 
 test('a dot is not a signature', async () => {

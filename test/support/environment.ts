@@ -7,3 +7,6 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => {
   global.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// A frame that the last unmount asked for must run before Jest takes the environment away.
+afterAll(() => new Promise(resolve => requestAnimationFrame(resolve)));

@@ -11,7 +11,7 @@ import {
 import type { StoreSubscription, StoreVerifier } from './storeVerifier';
 
 /** Production, or the sandbox in which App Review and TestFlight buy. */
-export interface AppStoreEnvironment {
+interface AppStoreEnvironment {
   name: string;
   api: AppStoreServerAPIClient;
   signatures: SignedDataVerifier;

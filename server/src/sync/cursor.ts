@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Database } from '../db/connect';
 
 /** How far an organization's changes have come. */
-export interface SyncPoint {
+interface SyncPoint {
   epoch: string;
   orgId: string;
   changeNo: number;

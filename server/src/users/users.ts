@@ -26,7 +26,7 @@ function selectUsers(db: Database) {
 export const EMAIL_IN_USE = new Refusal(409, {
   code: 'email_in_use',
   message:
-    'This address already has an active Doorpost account, and can have only one at a time.',
+    'This address already has an active Doorpost account, and can have only one at a time. Its holder can delete that one under Account.',
 });
 
 /** The database holds these rules, so they also hold between simultaneous requests. */

@@ -3,7 +3,7 @@ import { createReducer } from '@reduxjs/toolkit';
 import { syncSucceeded } from '../connection/slice';
 import { sessionEnded, sessionStarted } from '../session/slice';
 
-export interface AccountState {
+interface AccountState {
   user: User | null;
   organization: Organization | null;
   /** By this phone's clock, which is the only one there is while offline. */

@@ -5,7 +5,7 @@ import type {
   TaskDefinition,
   TaskGroup,
 } from '@doorpost/domain';
-import { createReducer, original } from '@reduxjs/toolkit';
+import { createAction, createReducer, original } from '@reduxjs/toolkit';
 import { syncSucceeded } from '../connection/slice';
 import { itemDelivered } from '../queue/slice';
 import { sessionEnded, sessionStarted } from '../session/slice';
@@ -13,7 +13,7 @@ import { localChangeOf, type LocalChange } from './localChange';
 import { mergeRows } from './mergeRows';
 
 /** The organization's data as of `cursor`, kept for working offline. */
-export interface CatalogState {
+interface CatalogState {
   userId: string | null;
   cursor: string | null;
   customers: Customer[];
@@ -35,6 +35,9 @@ const initialState: CatalogState = {
   plannedTasks: [],
   delivered: [],
 };
+
+/** The server's answer to an edit. The phone must know a new tag even if the next sync fails. */
+export const facilityEdited = createAction<Facility>('catalog/facilityEdited');
 
 export const catalogReducer = createReducer(initialState, builder =>
   builder
@@ -74,6 +77,10 @@ export const catalogReducer = createReducer(initialState, builder =>
         }
       },
     )
+    .addCase(facilityEdited, (state, { payload }) => {
+      const { facilities } = original(state) ?? state;
+      state.facilities = mergeRows(facilities, [payload], []);
+    })
     .addCase(itemDelivered, (state, { payload }) => {
       state.delivered.push(localChangeOf(payload.item));
     })

@@ -10,7 +10,7 @@ export interface Suggestion {
 }
 
 /** Consumables used before on this phone, the latest first. Colleagues share them. */
-export interface SuggestionsState {
+interface SuggestionsState {
   orgId: string | null;
   consumables: Suggestion[];
 }

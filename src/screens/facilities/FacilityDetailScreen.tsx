@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 import { Screen } from '../../components/ui';
+import { useLeave } from '../../hooks/useLeave';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../types/routes';
 import { FacilityDetail } from './components/FacilityDetail';
@@ -7,19 +8,13 @@ import { FacilityGone } from './components/FacilityGone';
 import { selectFacility } from '../../redux/catalog/facilitySelectors';
 
 export const FacilityDetailScreen: FC<ScreenProps<'FacilityDetail'>> = ({
-  navigation,
   route,
 }) => {
   const facility = useAppSelector(state =>
     selectFacility(state, route.params.facilityId),
   );
 
-  // A slow deletion can end after the user has left.
-  const leave = (): void => {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  };
+  const leave = useLeave();
 
   if (!facility) {
     return <FacilityGone />;

@@ -1,5 +1,6 @@
 import { useState, type FC } from 'react';
 import { showToast } from '../../components/ui';
+import { useLeave } from '../../hooks/useLeave';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../types/routes';
 import { ConfirmNewTag } from './components/ConfirmNewTag';
@@ -14,6 +15,7 @@ export const ReplaceTagScreen: FC<ScreenProps<'ReplaceTag'>> = ({
   const facility = useAppSelector(state =>
     selectFacility(state, route.params.facilityId),
   );
+  const leave = useLeave();
   const [newUid, setNewUid] = useState<string | null>(null);
 
   if (!facility) {
@@ -30,9 +32,7 @@ export const ReplaceTagScreen: FC<ScreenProps<'ReplaceTag'>> = ({
 
   const finish = (): void => {
     showToast('Tag replaced', facility.name);
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    leave();
   };
 
   return (

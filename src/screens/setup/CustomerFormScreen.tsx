@@ -36,7 +36,7 @@ export const CustomerFormScreen: FC<ScreenProps<'CustomerForm'>> = ({
             list="customers"
             id={customer.id}
             name={customer.name}
-            consequence="No new facility can be registered for this customer. Its reports stay."
+            consequence="Only a customer without facilities can be deleted. Its reports stay."
             onDeleted={form.reset}
           />
         )

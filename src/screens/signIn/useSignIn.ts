@@ -1,6 +1,6 @@
 import { codeRequestSchema, signInSchema } from '@doorpost/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../api/auth';
 import { toFailure } from '../../api/serverApi';
@@ -76,10 +76,10 @@ export function useSignIn(): SignInFlow {
     setError(failure.message);
   }
 
-  function changeAddress(): void {
+  const changeAddress = useCallback(() => {
     setSent(null);
     setError(undefined);
-  }
+  }, []);
 
   return {
     sent,

@@ -68,7 +68,7 @@ export const CreateOrganizationScreen: FC<
               control={form.control}
               name="code"
               label="New code"
-              hint="Your first code has expired, so we have e-mailed you another."
+              hint="Your first code has expired. Enter the one from the newest e-mail."
               inputMode="numeric"
               autoComplete="one-time-code"
               autoFocus

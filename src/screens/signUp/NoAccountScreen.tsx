@@ -1,7 +1,15 @@
+import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import type { FC } from 'react';
-import { Body, Button, Header, Message, Screen } from '../../components/ui';
+import {
+  Body,
+  Button,
+  Header,
+  Message,
+  Notice,
+  Screen,
+} from '../../components/ui';
 import type { ScreenProps } from '../../types/routes';
 
 export const NoAccountScreen: FC<ScreenProps<'NoAccount'>> = ({
@@ -35,6 +43,11 @@ export const NoAccountScreen: FC<ScreenProps<'NoAccount'>> = ({
           onPress={() => navigation.reset({ routes: [{ name: 'SignIn' }] })}
         />
       </Message>
+      <Notice
+        tone="neutral"
+        icon={Info}
+        text="Had an account before? Ask your administrator to reactivate it. Its unsent work is kept on this phone."
+      />
     </Body>
   </Screen>
 );

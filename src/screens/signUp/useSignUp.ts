@@ -3,7 +3,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { useRegisterMutation, useRequestCodeMutation } from '../../api/auth';
+import {
+  useRegisterMutation,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+} from '../../api/auth';
 import { toFailure } from '../../api/serverApi';
 import { showToast } from '../../components/ui';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -21,6 +25,7 @@ interface SignUpFlow {
 export function useSignUp({ email, code }: SignIn): SignUpFlow {
   const dispatch = useAppDispatch();
   const [register] = useRegisterMutation();
+  const [verifyCode] = useVerifyCodeMutation();
   const [requestCode, { isLoading: sendingCode }] = useRequestCodeMutation();
   const [needsNewCode, setNeedsNewCode] = useState(false);
   const form = useForm<SignUp>({
@@ -40,7 +45,11 @@ export function useSignUp({ email, code }: SignIn): SignUpFlow {
   }
 
   async function signUp(values: SignUp): Promise<void> {
-    const answer = await register(values);
+    const registered = await register(values);
+    // After a lost reply the account exists already, and the right code signs in to it.
+    const exists =
+      registered.error && toFailure(registered.error).code === 'email_in_use';
+    const answer = exists ? await verifyCode(values) : registered;
     if (!answer.error) {
       Keyboard.dismiss();
       return dispatch(signIn(answer.data));

@@ -5,7 +5,7 @@ import {
 } from 'react-native-iap';
 import type { Plan } from '../billing';
 
-export interface Offer {
+interface Offer {
   plan: Plan;
   /** Tells Google Play which of the product's offers is being bought. */
   offerToken?: string;

@@ -1,7 +1,7 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 
-export type PositionPermission = 'granted' | 'denied' | 'approximate' | 'off';
+type PositionPermission = 'granted' | 'denied' | 'approximate' | 'off';
 
 async function askAndroid(): Promise<PositionPermission> {
   const fine = 'android.permission.ACCESS_FINE_LOCATION';

@@ -26,7 +26,7 @@ const WHAT_IS_MISSING: Record<FoundAddress['precision'], string | null> = {
   none: 'Address not found',
 };
 
-/** Fills itself in while it is empty. Otherwise the address that was found is only offered. */
+/** Fills itself in unless something was typed. Otherwise the address that was found is only offered. */
 export const AddressField: FC<Props> = ({ form, place }) => {
   const { control, getValues, setValue } = form;
   const address = useWatch({ control, name: 'address' });
@@ -37,11 +37,12 @@ export const AddressField: FC<Props> = ({ form, place }) => {
   const [used, setUsed] = useState<FoundAddress>();
 
   useEffect(() => {
-    if (found && getValues('address') === '') {
+    const isUntouched = ['', used?.address].includes(getValues('address'));
+    if (found && found !== used && isUntouched) {
       setValue('address', found.address);
       setUsed(found);
     }
-  }, [found, getValues, setValue]);
+  }, [found, used, getValues, setValue]);
 
   const accept = (offered: FoundAddress): void => {
     setValue('address', offered.address, { shouldDirty: true });

@@ -1,9 +1,8 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type FC } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DeliveryPill } from '../../../components/queue/DeliveryPill';
 import { Card, Divider, Pill, Row, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectQueueItem } from '../../../redux/queue/selectors';
@@ -11,7 +10,7 @@ import { theme } from '../../../theme';
 import type { ListedFacility } from '../../../redux/catalog/facilityList';
 import { selectOpenPlansAt } from '../../../redux/catalog/facilitySelectors';
 
-const StatusPill: FC<{ facilityId: string }> = ({ facilityId }) => {
+const FacilityPill: FC<{ facilityId: string }> = ({ facilityId }) => {
   const delivery = useAppSelector(
     state => selectQueueItem(state, facilityId)?.status,
   );
@@ -19,11 +18,8 @@ const StatusPill: FC<{ facilityId: string }> = ({ facilityId }) => {
     state => selectOpenPlansAt(state, facilityId).length,
   );
 
-  if (delivery === 'queued') {
-    return <Pill icon={Clock} tone="waiting" text="Queued" />;
-  }
-  if (delivery === 'failed') {
-    return <Pill icon={TriangleAlert} tone="failed" text="Failed" />;
+  if (delivery) {
+    return <DeliveryPill status={delivery} />;
   }
   return (
     planned > 0 && (
@@ -45,7 +41,7 @@ export const FacilityCard = memo<Props>(({ facility, selected, onOpen }) => (
       lines={2}
       title={facility.name}
       detail={facility.customerName}
-      trailing={<StatusPill facilityId={facility.id} />}
+      trailing={<FacilityPill facilityId={facility.id} />}
     />
     <Divider />
     <View style={styles.address}>
