@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   anOwner,
   aPhone,
+  backend,
   codeMailedTo,
   memberWith,
   newEmail,
@@ -10,6 +11,15 @@ import {
   type,
   untilHome,
 } from '../support';
+import startBackend from '../support/globalSetup';
+import stopBackend from '../support/globalTeardown';
+
+// A server of this file's own, so that its first test starts from an empty database.
+beforeAll(async () => {
+  await startBackend();
+  Object.assign(backend, JSON.parse(process.env.TEST_BACKEND));
+});
+afterAll(() => stopBackend());
 
 /** A phone on which an unknown address has just entered its right code. */
 async function aNewcomer() {
@@ -36,7 +46,7 @@ async function submitWithAnExpiredCode({ link }) {
   link.restore();
 }
 
-test('a newcomer gets from sign-in through sign-up and purchase to Home', async () => {
+test('a newcomer gets from an empty database through sign-up and purchase to Home', async () => {
   const { email } = await aNewcomer();
   await fillInTheForm();
   await tap('Create organization');
